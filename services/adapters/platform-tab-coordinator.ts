@@ -1,0 +1,1 @@
+export { createSerialTabCoordinator as createPlatformTabCoordinator } from '../serial-tab-coordinator';

@@ -1,0 +1,118 @@
+import type { CoreServices } from '../core-services';
+import type { KeyValueStore } from '../key-value-store';
+import {
+  applyWrite,
+  createEmptyStoredList,
+  decodeEntries,
+  encodeWrite,
+  type ListWrite,
+  type StoredList,
+} from './stored-list';
+import { encodeWriteLog, readWriteLog } from './write-log';
+
+export const DEVICE_LIST_NAME = 'list-device';
+
+// Below SQLite's limit on the number of bound parameters.
+const READ_BATCH_SIZE = 500;
+
+/** `write` is null when the whole list was reloaded. */
+export type ListListener = (write: ListWrite | null) => void;
+
+/** One list in one database, with one key for each row and a copy of all records in memory. */
+export class ListRepository {
+  private readonly keyValueStore: KeyValueStore;
+  private readonly listeners = new Set<ListListener>();
+  private list = createEmptyStoredList();
+  /** The sequence of the last write that `list` reflects. Null until the first load. */
+  private sequence: number | null = null;
+
+  constructor(
+    readonly name: string,
+    private readonly services: Pick<CoreServices, 'openKeyValueStore' | 'tabCoordinator'>,
+  ) {
+    this.keyValueStore = services.openKeyValueStore(name);
+  }
+
+  get storedList(): Readonly<StoredList> {
+    return this.list;
+  }
+
+  /** Loads the list, or the writes of other tabs since the last load. */
+  load(): Promise<void> {
+    return this.services.tabCoordinator.runExclusive(this.name, async () => {
+      await this.readNewWrites();
+    });
+  }
+
+  /**
+   * Calls `buildWrite` with the latest stored list and stores its result atomically, with no other
+   * write in between. When this rejects, neither storage nor `storedList` has changed.
+   */
+  write(buildWrite: (storedList: Readonly<StoredList>) => ListWrite): Promise<void> {
+    return this.services.tabCoordinator.runExclusive(this.name, async () => {
+      const sequence = (await this.readNewWrites()) + 1;
+      const write = buildWrite(this.list);
+      const entries = encodeWrite(write);
+      const keys = Object.keys(entries);
+      if (keys.length === 0) return;
+
+      await this.keyValueStore.setMany(Object.assign(entries, encodeWriteLog(sequence, keys)));
+      this.sequence = sequence;
+      applyWrite(this.list, write);
+      for (const key of keys) this.list.unreadableKeys.delete(key);
+      this.notifyListeners(write);
+      this.services.tabCoordinator.publish(this.name);
+    });
+  }
+
+  /** Reports the writes of this tab and of other tabs. */
+  subscribe(listener: ListListener): () => void {
+    this.listeners.add(listener);
+    // A failed load is repeated, and reported, by the next write.
+    const unsubscribeFromTabs = this.services.tabCoordinator.subscribe(
+      this.name,
+      () => void this.load().catch(() => undefined),
+    );
+    return () => {
+      this.listeners.delete(listener);
+      unsubscribeFromTabs();
+    };
+  }
+
+  /** Returns the stored sequence. The caller must hold the lock. */
+  private async readNewWrites(): Promise<number> {
+    const { sequence, keys } = await readWriteLog(this.keyValueStore);
+    if (sequence === this.sequence) return sequence;
+
+    if (keys && sequence - 1 === this.sequence) {
+      const write = await this.readKeysInto(this.list, keys);
+      this.sequence = sequence;
+      this.notifyListeners(write);
+    } else {
+      this.list = await this.readAllKeys();
+      this.sequence = sequence;
+      this.notifyListeners(null);
+    }
+    return sequence;
+  }
+
+  private async readAllKeys(): Promise<StoredList> {
+    const list = createEmptyStoredList();
+    const keys = await this.keyValueStore.getAllKeys();
+    for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
+      await this.readKeysInto(list, keys.slice(startIndex, startIndex + READ_BATCH_SIZE));
+    }
+    return list;
+  }
+
+  private async readKeysInto(list: StoredList, keys: string[]): Promise<ListWrite> {
+    const { write, unreadableKeys } = decodeEntries(await this.keyValueStore.getMany(keys));
+    applyWrite(list, write);
+    for (const key of unreadableKeys) list.unreadableKeys.add(key);
+    return write;
+  }
+
+  private notifyListeners(write: ListWrite | null): void {
+    for (const listener of this.listeners) listener(write);
+  }
+}
