@@ -1,0 +1,2 @@
+export { escapeHtml, writeTasksHtml } from './export/write-tasks-html';
+export { writeTasksCsv } from './export/write-tasks-csv';
