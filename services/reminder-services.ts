@@ -1,0 +1,5 @@
+import type { Notifier } from './reminders/notifier';
+
+export interface ReminderServices {
+  notifier: Notifier;
+}
