@@ -140,9 +140,10 @@ function createNotifeeNotifier(): Notifier {
         importance: AndroidImportance.HIGH,
         sound: 'default',
       });
-      await notifee.setNotificationCategories([
-        { id: TASK_CATEGORY_ID, actions: [{ id: DONE_ACTION_ID, title: doneAction }] },
-      ]);
+      // Expo starts React Native only when a scene connects, which a background action does not
+      // cause. Without `foreground`, iOS would lose the action while the app is closed.
+      const action = { id: DONE_ACTION_ID, title: doneAction, foreground: true };
+      await notifee.setNotificationCategories([{ id: TASK_CATEGORY_ID, actions: [action] }]);
     },
 
     subscribe(listener) {
