@@ -5,15 +5,27 @@ import {
   createEmptyStoredList,
   decodeEntries,
   encodeWrite,
+  INITIAL_SYNC_STATE,
+  listSyncedKeys,
   type ListWrite,
   type StoredList,
 } from './stored-list';
-import { encodeWriteLog, readWriteLog } from './write-log';
+import { encodeWriteLog, isWriteLogKey, readWriteLog } from './write-log';
 
 export const DEVICE_LIST_NAME = 'list-device';
 
+export function getAccountListName(userId: string): string {
+  return `list-account-${userId}`;
+}
+
 // Below SQLite's limit on the number of bound parameters.
-const READ_BATCH_SIZE = 500;
+const KEY_BATCH_SIZE = 500;
+
+function splitIntoBatches(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / KEY_BATCH_SIZE) }, (_, batchIndex) =>
+    keys.slice(batchIndex * KEY_BATCH_SIZE, (batchIndex + 1) * KEY_BATCH_SIZE),
+  );
+}
 
 /** `write` is null when the whole list was reloaded. */
 export type ListListener = (write: ListWrite | null) => void;
@@ -65,6 +77,17 @@ export class ListRepository {
     });
   }
 
+  /** Keeps the pending records and the unreadable values, which may be pending. */
+  removeSyncedRecords(): Promise<void> {
+    return this.removeKeys(async () => listSyncedKeys(this.list));
+  }
+
+  removeAllRecords(): Promise<void> {
+    return this.removeKeys(async () =>
+      (await this.keyValueStore.getAllKeys()).filter((key) => !isWriteLogKey(key)),
+    );
+  }
+
   /** Reports the writes of this tab and of other tabs. */
   subscribe(listener: ListListener): () => void {
     this.listeners.add(listener);
@@ -77,6 +100,22 @@ export class ListRepository {
       this.listeners.delete(listener);
       unsubscribeFromTabs();
     };
+  }
+
+  private removeKeys(listKeys: () => Promise<string[]>): Promise<void> {
+    return this.services.tabCoordinator.runExclusive(this.name, async () => {
+      const sequence = (await this.readNewWrites()) + 1;
+      // Removal is not atomic, so the cursor is reset first: it must never be ahead of the rows.
+      await this.keyValueStore.setMany({
+        ...encodeWrite({ syncState: INITIAL_SYNC_STATE }),
+        ...encodeWriteLog(sequence, null),
+      });
+      for (const batch of splitIntoBatches(await listKeys())) {
+        await this.keyValueStore.removeMany(batch);
+      }
+      await this.readNewWrites();
+      this.services.tabCoordinator.publish(this.name);
+    });
   }
 
   /** Returns the stored sequence. The caller must hold the lock. */
@@ -99,9 +138,7 @@ export class ListRepository {
   private async readAllKeys(): Promise<StoredList> {
     const list = createEmptyStoredList();
     const keys = await this.keyValueStore.getAllKeys();
-    for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
-      await this.readKeysInto(list, keys.slice(startIndex, startIndex + READ_BATCH_SIZE));
-    }
+    for (const batch of splitIntoBatches(keys)) await this.readKeysInto(list, batch);
     return list;
   }
 

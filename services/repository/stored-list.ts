@@ -21,6 +21,10 @@ const syncStateSchema = z.object({
   /** Server time minus device time. */
   serverOffsetMs: z.number(),
   lastSyncedAt: z.string().nullable(),
+  /** True once a pull has reached its last page. */
+  isDownloaded: z.boolean(),
+  /** Unreadable keys that a full download has already had the chance to replace. */
+  knownUnreadableKeys: z.array(z.string()),
 });
 export type SyncState = z.output<typeof syncStateSchema>;
 
@@ -29,12 +33,17 @@ export const INITIAL_SYNC_STATE: SyncState = {
   epoch: null,
   serverOffsetMs: 0,
   lastSyncedAt: null,
+  isDownloaded: false,
+  knownUnreadableKeys: [],
 };
 
 /** The contents of one list database. Only the repository changes it. */
 export interface StoredList {
   tasks: Map<string, StoredRecord<TaskRow>>;
   groups: Map<string, StoredRecord<GroupRow>>;
+  /** Indexes of the pending records, so that reading the queue does not scan the list. */
+  pendingTasks: Map<string, TaskRow>;
+  pendingGroups: Map<string, GroupRow>;
   profile: StoredRecord<Profile> | null;
   syncState: SyncState;
   /** Keys whose values failed to parse. The values stay in storage untouched. */
@@ -62,17 +71,45 @@ export function createEmptyStoredList(): StoredList {
   return {
     tasks: new Map(),
     groups: new Map(),
+    pendingTasks: new Map(),
+    pendingGroups: new Map(),
     profile: null,
     syncState: INITIAL_SYNC_STATE,
     unreadableKeys: new Set(),
   };
 }
 
+function setRecords<Row extends { id: string }>(
+  recordsById: Map<string, StoredRecord<Row>>,
+  pendingRowsById: Map<string, Row>,
+  records: StoredRecord<Row>[] = [],
+): void {
+  for (const record of records) {
+    recordsById.set(record.row.id, record);
+    if (record.isPending) pendingRowsById.set(record.row.id, record.row);
+    else pendingRowsById.delete(record.row.id);
+  }
+}
+
 export function applyWrite(storedList: StoredList, write: ListWrite): void {
-  for (const record of write.tasks ?? []) storedList.tasks.set(record.row.id, record);
-  for (const record of write.groups ?? []) storedList.groups.set(record.row.id, record);
+  setRecords(storedList.tasks, storedList.pendingTasks, write.tasks);
+  setRecords(storedList.groups, storedList.pendingGroups, write.groups);
   storedList.profile = write.profile ?? storedList.profile;
   storedList.syncState = write.syncState ?? storedList.syncState;
+}
+
+export function countPendingRecords({ pendingTasks, pendingGroups, profile }: StoredList): number {
+  return pendingTasks.size + pendingGroups.size + Number(profile?.isPending ?? false);
+}
+
+/** The keys of the records that the server has acknowledged. */
+export function listSyncedKeys({ tasks, groups, profile }: StoredList): string[] {
+  const isSynced = (record: StoredRecord<unknown>): boolean => !record.isPending;
+  return [
+    ...[...tasks.values()].filter(isSynced).map(({ row }) => TASK_KEY_PREFIX + row.id),
+    ...[...groups.values()].filter(isSynced).map(({ row }) => GROUP_KEY_PREFIX + row.id),
+    ...(profile && isSynced(profile) ? [PROFILE_KEY] : []),
+  ];
 }
 
 export function encodeWrite(write: ListWrite): Record<string, string> {

@@ -48,3 +48,7 @@ export function encodeWriteLog(sequence: number, keys: string[] | null): Record<
     [WRITE_LOG_KEY]: JSON.stringify(writeLog),
   };
 }
+
+export function isWriteLogKey(key: string): boolean {
+  return key === WRITE_LOG_KEY || key === FORMAT_VERSION_KEY;
+}

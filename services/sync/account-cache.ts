@@ -1,0 +1,28 @@
+import type { Profile } from '@tickover/domain';
+
+import type { CoreServices } from '../core-services';
+import { getAccountListName, ListRepository } from '../repository/list-repository';
+import { getSyncLockName } from './sync-engine';
+
+type CacheServices = Pick<CoreServices, 'openKeyValueStore' | 'tabCoordinator'>;
+
+export function openAccountCache(userId: string, services: CacheServices): ListRepository {
+  return new ListRepository(getAccountListName(userId), services);
+}
+
+/** Stores the profile of a sign-in reply, unless the cache has one that the next pull will update. */
+export function storeInitialProfile(repository: ListRepository, row: Profile): Promise<void> {
+  return repository.write(({ profile }) => (profile ? {} : { profile: { row, isPending: false } }));
+}
+
+/** Waits for the cycle of any other tab, which would otherwise store rows after the removal. */
+export function clearAccountCache(
+  userId: string,
+  { shouldKeepQueue }: { shouldKeepQueue: boolean },
+  services: CacheServices,
+): Promise<void> {
+  const repository = openAccountCache(userId, services);
+  return services.tabCoordinator.runExclusive(getSyncLockName(repository), () =>
+    shouldKeepQueue ? repository.removeSyncedRecords() : repository.removeAllRecords(),
+  );
+}
