@@ -60,6 +60,12 @@ export const resetConfirmRequestSchema = z.object({
 export const deleteAccountRequestSchema = z.object({ password: enteredPasswordSchema });
 export const sessionResponseSchema = z.object({ token: z.string(), profile: profileSchema });
 
+export const pullQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{1,18}$/, { error: 'must be 0 or the cursor of an earlier pull' })
+    .default(INITIAL_CURSOR),
+});
 export const pullResponseSchema = z.object({
   tasks: z.array(taskRowSchema),
   groups: z.array(groupRowSchema),
@@ -79,6 +85,10 @@ export const pushRequestSchema = z.object({
 export const pushResponseSchema = z.object({ epoch: z.string(), serverTime: datetimeSchema });
 
 export const exportRequestSchema = z.object({ format: z.enum(EXPORT_FORMATS), to: emailSchema });
+
+/** The reply of a request that succeeds and has nothing to return. */
+export const okResponseSchema = z.object({ ok: z.literal(true) });
+export const OK_RESPONSE = { ok: true } as const;
 
 export type ApiErrorBody = z.output<typeof apiErrorSchema>;
 export type SignupRequest = z.output<typeof signupRequestSchema>;

@@ -1,0 +1,5 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import type { AppDependencies } from '../app-dependencies';
+
+export type RoutePlugin = FastifyPluginAsyncZod<AppDependencies>;

@@ -1,0 +1,55 @@
+import { mergeProfiles, type PushRequest } from '@tickover/domain';
+
+import type { AppDependencies } from '../app-dependencies';
+import { createUnauthorizedError } from '../auth/authenticate';
+import { lockAccount, updateAccount } from '../repositories/accounts';
+import { upsertGroupRows } from '../repositories/groups';
+import { upsertTaskRows } from '../repositories/tasks';
+import { mergeGroups } from './merge-groups';
+import { mergeTasks } from './merge-tasks';
+import { saveSettings } from './save-settings';
+import { splitIntoBatches } from './split-into-batches';
+
+const MICROSECONDS_PER_MILLISECOND = 1_000;
+
+/**
+ * Merges `push` in one transaction. The account lock makes revisions commit in ascending order, so
+ * a cursor never passes a row that is not yet visible.
+ */
+export async function pushChanges(
+  { database, getNow }: AppDependencies,
+  ownerId: string,
+  push: PushRequest,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const account = await lockAccount(transaction, ownerId);
+    if (!account) throw createUnauthorizedError();
+
+    const now = getNow();
+    const firstRevision = Math.max(account.revision + 1, now * MICROSECONDS_PER_MILLISECOND);
+    let nextRevision = firstRevision;
+
+    // Groups get the lower revisions, so a paged pull has a group before its tasks.
+    const changedGroups = await mergeGroups(transaction, ownerId, push.groups);
+    for (const batch of splitIntoBatches(changedGroups)) {
+      await upsertGroupRows(transaction, ownerId, batch, nextRevision);
+      nextRevision += batch.length;
+    }
+
+    const tasks = await mergeTasks(transaction, account, { pushedRows: push.tasks, changedGroups });
+    for (const batch of splitIntoBatches(tasks.rows)) {
+      await upsertTaskRows(transaction, ownerId, batch, nextRevision);
+      nextRevision += batch.length;
+    }
+
+    if (nextRevision > firstRevision) {
+      await updateAccount(transaction, ownerId, {
+        revision: nextRevision - 1,
+        live_task_count: tasks.liveTaskCount,
+      });
+    }
+    if (push.profile) {
+      await saveSettings(transaction, account, mergeProfiles(account.settings, push.profile), now);
+    }
+  });
+}
