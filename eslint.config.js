@@ -75,7 +75,7 @@ module.exports = defineConfig([
     'ios/',
     'coverage/',
     'test-results/',
-    'public/',
+    '**/public/',
   ]),
   expoConfig,
   {
@@ -85,6 +85,8 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      // `npm run map:build` generates these modules.
+      'import/no-unresolved': ['error', { ignore: ['^@/build/'] }],
       'max-lines': ['error', 300],
       'no-warning-comments': 'error',
       'simple-import-sort/imports': 'error',

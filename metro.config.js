@@ -1,4 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./scripts/create-metro-config');
 
-// The `@/` alias comes from `paths` in tsconfig.json, which Expo's resolver reads.
-module.exports = getDefaultConfig(__dirname);
+module.exports = createMetroConfig(__dirname);
