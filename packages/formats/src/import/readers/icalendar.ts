@@ -1,0 +1,141 @@
+import {
+  addCalendarDays,
+  type CalendarDate,
+  countDaysBetween,
+  getOccurrenceAfter,
+} from '@tickover/domain';
+import ICAL from 'ical.js';
+
+import { FileError } from '../../file-error';
+import type { ImportOptions } from '../import-types';
+import type { SourceFile, SourceRecord } from '../source-record';
+import { type DateValue, parseIsoDate } from '../values/date-value';
+import { convertRepeatPattern } from '../values/repeat-pattern';
+import { parseRrule } from '../values/rrule';
+
+// RFC 7265 (jCal), which `ICAL.parse` returns.
+type Property = [name: string, parameters: object, type: string, ...values: unknown[]];
+type Component = [name: string, properties: Property[], components: Component[]];
+
+/** Indexed by the iCalendar priority, in which 0 means none. */
+const PRIORITIES = [3, 1, 1, 2, 2, 3, 4, 4, 5, 5];
+
+function parseCalendars(text: string): Component[] {
+  try {
+    // ical.js matches BEGIN and END with no surrounding space.
+    const parsed = ICAL.parse(text.replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1'));
+    return (typeof parsed[0] === 'string' ? [parsed] : parsed) as Component[];
+  } catch (error) {
+    throw new FileError('malformedCalendar', `iCalendar file is incomplete or invalid: ${error}`);
+  }
+}
+
+function getValues([, properties]: Component, propertyName: string): string[] {
+  return properties
+    .filter(([name]) => name === propertyName)
+    .flatMap(([, , , ...values]) => values.map((value) => String(value).trim()));
+}
+
+function getValue(component: Component, propertyName: string): string {
+  return getValues(component, propertyName)[0] ?? '';
+}
+
+/** Only the UTC form is converted: a value with a TZID keeps its own local date. */
+function parseDate(text: string, timeZone: string): DateValue | null {
+  // ical.js writes a date that lacks `VALUE=DATE` as a datetime with empty time fields.
+  return parseIsoDate(text.replace(/T::$/, ''), timeZone);
+}
+
+function getRruleText([, properties]: Component): string {
+  const property = properties.find(([name]) => name === 'rrule');
+  if (!property) return '';
+  const line = ICAL.stringify.property(property, ICAL.design.icalendar, true);
+  // ical.js reads a trailing semicolon as one more part, with no name.
+  return line.replace(/^RRULE:|;=undefined/g, '');
+}
+
+function readTodo(todo: Component, rowNumber: number, timeZone: string): SourceRecord {
+  const status = getValue(todo, 'status').toUpperCase();
+  const occurrenceText = getValue(todo, 'recurrence-id');
+  const dueText = getValue(todo, 'due') || getValue(todo, 'dtstart') || occurrenceText;
+  const due = parseDate(dueText, timeZone);
+  const completion = parseDate(getValue(todo, 'completed'), timeZone);
+  const repeatText = occurrenceText ? '' : getRruleText(todo);
+  return {
+    rowNumber,
+    title: getValue(todo, 'summary'),
+    skipCode: status === 'CANCELLED' ? 'abandoned' : undefined,
+    notes: getValue(todo, 'description'),
+    priority: PRIORITIES[Number(getValue(todo, 'priority'))],
+    dueText,
+    due,
+    repeatText,
+    repeat: parseRrule(repeatText, due?.date, timeZone),
+    isDone: status ? status === 'COMPLETED' : completion !== null || occurrenceText !== '',
+    completion,
+    isSubtask: getValue(todo, 'related-to') !== '',
+    noteValues: {
+      tags: getValues(todo, 'categories').join(', '),
+      location: getValue(todo, 'location'),
+      link: getValue(todo, 'url'),
+    },
+  };
+}
+
+/** Moves a series past the occurrences that have a VTODO of their own or are excluded. */
+function advanceSeries(
+  record: SourceRecord,
+  { start, occurrences }: { start: DateValue | null; occurrences: DateValue[] },
+): SourceRecord {
+  const { due, repeat } = record;
+  const conversion = due && repeat && convertRepeatPattern(repeat, due.date);
+  if (!conversion || occurrences.length === 0) return record;
+
+  // An occurrence is identified by its start, which can be earlier than its due date.
+  const dueOffsetDays = countDaysBetween((start ?? due).date, due.date);
+  const passedDates = new Set(occurrences.map(({ date }) => addCalendarDays(date, dueOffsetDays)));
+  let date: CalendarDate | null = due.date;
+  while (date !== null && passedDates.has(date)) date = getOccurrenceAfter(conversion.rule, date);
+  if (date === null) return { ...record, skipCode: 'seriesEnded' };
+  return { ...record, due: { ...due, date }, repeat: { ...repeat, firstDate: due.date } };
+}
+
+function readCalendar(
+  calendar: Component,
+  firstRowNumber: number,
+  timeZone: string,
+): SourceRecord[] {
+  const components = calendar[2].filter(([name]) => name !== 'vtimezone');
+  const groupName = getValue(calendar, 'x-wr-calname');
+  const occurrenceTextsByUid = new Map<string, string[]>();
+  for (const component of components) {
+    const uid = getValue(component, 'uid');
+    const occurrenceTexts = occurrenceTextsByUid.get(uid) ?? [];
+    occurrenceTexts.push(...getValues(component, 'recurrence-id'));
+    occurrenceTextsByUid.set(uid, occurrenceTexts);
+  }
+
+  return components.map((component, index): SourceRecord => {
+    const rowNumber = firstRowNumber + index;
+    if (component[0] !== 'vtodo') {
+      return { rowNumber, title: getValue(component, 'summary'), skipCode: 'notTask' };
+    }
+    const record = { ...readTodo(component, rowNumber, timeZone), groupName };
+    if (!record.repeat || record.isDone) return record;
+    const occurrences = getValues(component, 'exdate')
+      .concat(occurrenceTextsByUid.get(getValue(component, 'uid')) ?? [])
+      .flatMap((text) => parseDate(text, timeZone) ?? []);
+    const start = parseDate(getValue(component, 'dtstart'), timeZone);
+    return advanceSeries(record, { start, occurrences });
+  });
+}
+
+export function readIcalendar(text: string, { timeZone }: ImportOptions): SourceFile {
+  let recordCount = 0;
+  const records = parseCalendars(text).flatMap((calendar) => {
+    const calendarRecords = readCalendar(calendar, recordCount + 1, timeZone);
+    recordCount += calendarRecords.length;
+    return calendarRecords;
+  });
+  return { format: 'icalendar', records };
+}
