@@ -19,3 +19,7 @@ export * from './sorting';
 export * from './stamps';
 export * from './task-changes';
 export * from './task';
+export * from './quick-add/parse-quick-add';
+export type { Phrase, PhraseKind, QuickAddFields, TextRange } from './quick-add/phrase';
+export * from './quick-add/text-ranges';
+export * from './sorted-array';
