@@ -36,7 +36,6 @@ export async function startBackend(previewPort: number): Promise<Backend> {
       // Development mail never reaches a real SMTP server.
       SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${SMTP_PORT}`,
     }),
-    geocode: async () => null,
     corsOrigins: ['localhost', LOOPBACK_ADDRESS].map((host) => `http://${host}:${previewPort}`),
   });
   await seedTestLogin(server.url);

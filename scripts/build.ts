@@ -4,5 +4,5 @@ import { runMain } from './run-node';
 
 runMain(async () => {
   await exportProject('production', 'dist', ['--platform=web']);
-  await bundleServer();
+  bundleServer();
 });

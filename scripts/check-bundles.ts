@@ -56,6 +56,6 @@ runMain(async () => {
   } finally {
     rmSync(outputDirectory, { recursive: true, force: true });
   }
-  await bundleServer();
+  bundleServer();
   checkSources('server', listServerSources(), 'server/src/main.ts');
 });

@@ -7,6 +7,7 @@ import { DEVICE_LIST_NAME } from '@/services/repository/list-repository';
 import { encodeWrite } from '@/services/repository/stored-list';
 import { encodeWriteLog } from '@/services/repository/write-log';
 import type { Settings } from '@/stores/settings-store';
+import { signUpAccount, TEST_PASSWORD, type TestAccount } from '@/test/server/test-account';
 
 import { seedKeyValueStore } from './seed-storage';
 
@@ -27,15 +28,16 @@ interface OpenOptions {
   path?: string;
 }
 
-export interface Account {
-  email: string;
+interface Account extends TestAccount {
   password: string;
-  token: string;
 }
 
 /** Brings the app in one page to a starting state. */
 export class AppDriver {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly serverUrl: string,
+  ) {}
 
   /** With no `settings`, this is the first run. */
   async open({ settings, now = `${DEFAULT_TODAY}T08:00Z`, path = '/' }: OpenOptions = {}) {
@@ -68,25 +70,17 @@ export class AppDriver {
 
   /** Uses the API only: the page does not change. */
   async createAccount({ tasks = [], groups = [] }: ListRows = {}): Promise<Account> {
-    const credentials = {
-      email: `user-${randomUUID().slice(0, 8)}@example.com`,
-      password: randomUUID(),
-    };
-    const response = await this.page.request.post('/auth/signup', {
-      data: credentials,
-      failOnStatusCode: true,
-    });
-    const { token } = await response.json();
-    await this.page.request.post('/sync', {
-      data: { tasks, groups },
-      headers: { authorization: `Bearer ${token}` },
-      failOnStatusCode: true,
-    });
-    return { ...credentials, token };
+    const email = `user-${randomUUID().slice(0, 8)}@example.com`;
+    const account = await signUpAccount(this.serverUrl, { email });
+    await account.push({ tasks, groups });
+    return { ...account, password: TEST_PASSWORD };
   }
 
   /** Opens the app, signs in through the form, and waits for the List. */
-  async signIn({ email, password }: Account, { path, ...options }: OpenOptions = {}) {
+  async signIn(
+    { email, password }: Pick<Account, 'email' | 'password'>,
+    { path, ...options }: OpenOptions = {},
+  ) {
     await this.open({ ...options, settings: { storageMode: 'web', ...options.settings } });
     await this.page.getByLabel('Email', { exact: true }).fill(email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);

@@ -12,6 +12,6 @@ runMain(async () => {
   const selectedProjects = z.array(z.enum(EXPO_PROJECTS)).parse(process.argv.slice(2));
   for (const project of selectedProjects.length > 0 ? selectedProjects : EXPO_PROJECTS) {
     await createWebExport(project);
-    if (project === 'production') await bundleServer();
+    if (project === 'production') bundleServer();
   }
 });

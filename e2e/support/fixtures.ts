@@ -47,7 +47,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { auto: true },
   ],
 
-  app: ({ page }, provide) => provide(new AppDriver(page)),
+  app: ({ page, server }, provide) => provide(new AppDriver(page, server.url)),
 
   async createSecondApp({ browser, server, pageProblems }, provide) {
     const contexts: BrowserContext[] = [];
@@ -55,7 +55,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const context = await browser.newContext();
       contexts.push(context);
       await recordPageProblems(context, server.url, pageProblems);
-      return new AppDriver(await context.newPage());
+      return new AppDriver(await context.newPage(), server.url);
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
