@@ -1,9 +1,11 @@
+const path = require('node:path');
+
 const { expo } = require('../app.json');
 
 // This project only bundles JavaScript: native builds, and so the plugins, belong to the root.
 module.exports = {
   ...expo,
-  icon: `../${expo.icon}`,
-  web: { ...expo.web, favicon: `../${expo.web.favicon}` },
+  icon: path.join('..', expo.icon),
+  web: { ...expo.web, favicon: path.resolve(__dirname, '..', expo.web.favicon) },
   plugins: [],
 };

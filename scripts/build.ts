@@ -3,6 +3,6 @@ import { exportProject } from './expo-cli';
 import { runMain } from './run-node';
 
 runMain(async () => {
-  await exportProject('production', 'dist', ['--platform=web']);
+  await exportProject('production', 'dist', ['--platform', 'web']);
   bundleServer();
 });

@@ -37,9 +37,9 @@ export async function exportProject(
     [
       EXPO_CLI_PATH,
       'export',
-      projectDirectory,
       `--output-dir=${path.resolve(outputDirectory)}`,
       ...exportArguments,
+      projectDirectory,
     ],
     OFFLINE_EXPO_ENVIRONMENT,
   );

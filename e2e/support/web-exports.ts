@@ -18,7 +18,7 @@ export async function createWebExport(project: ExpoProject): Promise<void> {
   const exportsDirectory = getExportsDirectory(project);
   const startTime = Date.now();
   const exportDirectory = path.join(exportsDirectory, String(startTime));
-  await exportProject(project, `${exportDirectory}.partial`, ['--platform=web']);
+  await exportProject(project, `${exportDirectory}.partial`, ['--platform', 'web']);
   renameSync(`${exportDirectory}.partial`, exportDirectory);
 
   for (const name of readdirSync(exportsDirectory)) {
