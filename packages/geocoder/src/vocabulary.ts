@@ -71,3 +71,7 @@ export const UNIT_WORDS = createWordSet(
 );
 
 export const HOUSE_NUMBER_PATTERN = /^(\d{1,4}[a-z]?\/)?\d{1,5}(-\d{1,5})?([a-z]|bis|ter)?$/;
+export const UNIT_NUMBER_PATTERN = /^([a-z]?-?\d{1,4}-?[a-z]?|[a-z])$/;
+/** A ZIP or other numeric code, or one or both halves of a British or Canadian postcode. */
+export const POSTCODE_PATTERN =
+  /^(\d{4,5}(-\d{4})?|[a-z]{1,2}\d[a-z\d]?(\d[a-z]{2})?|\d(?![ap]m|st|nd|rd|th)[a-z]{2}|\d[a-z]\d)$/;

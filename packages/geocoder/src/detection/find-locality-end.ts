@@ -1,14 +1,16 @@
-import { DIRECTIONS, NAME_PARTICLES, UNIT_WORDS } from '../vocabulary';
+import {
+  DIRECTIONS,
+  NAME_PARTICLES,
+  POSTCODE_PATTERN,
+  UNIT_NUMBER_PATTERN,
+  UNIT_WORDS,
+} from '../vocabulary';
 import { PROSE_WORDS, QUANTITY_WORDS } from './prose-words';
 import { continuesPhrase, isAfterComma, isAfterSpace, type Word } from './split-words';
 
 const MAX_SEGMENT_COUNT = 6;
 const MAX_SEGMENT_WORD_COUNT = 6;
 const MAX_LOWER_CASE_WORD_COUNT = 4;
-// A ZIP or other numeric code, or one or both halves of a British or Canadian postcode.
-const POSTCODE_PATTERN =
-  /^(\d{4,5}(-\d{4})?|[a-z]{1,2}\d[a-z\d]?(\d[a-z]{2})?|\d(?![ap]m|st|nd|rd|th)[a-z]{2}|\d[a-z]\d)$/;
-const UNIT_NUMBER_PATTERN = /^([a-z]?-?\d{1,4}-?[a-z]?|[a-z])$/;
 const LINE_BREAK_PATTERN = /^[,.]? ?\r?\n[ \t]*$/;
 
 /**
