@@ -1,4 +1,8 @@
-const aliases = { '^@/(.*)$': '<rootDir>/$1' };
+const aliases = {
+  '^@/(.*)$': '<rootDir>/$1',
+  // Jest's resolver misreads the subpath patterns in chrono-node's `exports`.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+};
 
 const sharedOptions = {
   moduleNameMapper: aliases,

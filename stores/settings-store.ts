@@ -64,7 +64,11 @@ export function createSettingsStore({
         storedSettings = { ...storedSettings, ...changes };
         return true;
       } catch {
-        set({ settings: storedSettings, saveError: { reason: 'storage' } });
+        const storedValues = Object.entries(storedSettings).filter(([key]) => key in changes);
+        set({
+          settings: { ...get().settings, ...Object.fromEntries(storedValues) },
+          saveError: { reason: 'storage' },
+        });
         return false;
       }
     },

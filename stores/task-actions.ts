@@ -48,7 +48,7 @@ export interface TaskActions {
 }
 
 function getTasks(snapshot: ListSnapshot, taskIds: string[]): Task[] {
-  return taskIds.flatMap((taskId) => snapshot.getTask(taskId) ?? []);
+  return [...new Set(taskIds)].flatMap((taskId) => snapshot.getTask(taskId) ?? []);
 }
 
 export function createTaskActions(

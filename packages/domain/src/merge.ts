@@ -19,11 +19,7 @@ import {
 } from './stamps';
 import type { TaskRow } from './task';
 
-interface LiveRow extends StampedRow {
-  createdAt?: string;
-}
-
-function mergeLiveRows<Row extends LiveRow>(
+function mergeLiveRows<Row extends StampedRow>(
   current: Row,
   incoming: Row,
   mergeUnits: MergeUnits<Row>,
@@ -58,9 +54,16 @@ function mergeLiveRows<Row extends LiveRow>(
   return equalsIncoming ? incoming : merged;
 }
 
+function getMergeTarget(row: TaskRow | GroupRow): string {
+  return ('mergedInto' in row && row.mergedInto) || '';
+}
+
 function selectLaterRow<Row extends TaskRow | GroupRow>(current: Row, incoming: Row): Row {
-  if (current.updatedAt === incoming.updatedAt) return incoming.deleted ? current : incoming;
-  return incoming.updatedAt > current.updatedAt ? incoming : current;
+  if (current.updatedAt !== incoming.updatedAt) {
+    return incoming.updatedAt > current.updatedAt ? incoming : current;
+  }
+  if (current.deleted !== incoming.deleted) return current.deleted ? incoming : current;
+  return getMergeTarget(incoming) > getMergeTarget(current) ? incoming : current;
 }
 
 export function mergeTaskRows(current: TaskRow | undefined, incoming: TaskRow): TaskRow {

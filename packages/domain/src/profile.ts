@@ -44,6 +44,8 @@ export const profileSettingsSchema = z.object({
 export const profileSchema = profileSettingsSchema.extend({
   userId: z.string(),
   email: z.string(),
+  /** Not validated: another device may have set a zone that this device's `Intl` lacks. */
+  timezone: z.string(),
 });
 
 export type ProfileSettings = z.output<typeof profileSettingsSchema>;

@@ -27,7 +27,7 @@ const MONTH_INTERVALS: Partial<Record<Recurrence, number>> = {
   semiannual: 6,
   yearly: 12,
 };
-const MID_MONTH_DAY = 15;
+export const MID_MONTH_DAY = 15;
 
 /** Returns the rule's interval in months, or null when it does not count months. */
 export function getMonthInterval(recurrence: Recurrence): number | null {

@@ -7,6 +7,7 @@ import type { ProfileSettings } from './profile';
 import type { Task } from './task';
 
 export interface StampedRow {
+  createdAt?: string;
   updatedAt: string;
   fieldUpdatedAt?: Partial<Record<string, number>>;
 }
@@ -110,11 +111,14 @@ export function getLatestStamp(row: StampedRow): number {
 export function clampStamps<Row extends StampedRow>(row: Row, maxStamp: number): Row {
   if (getLatestStamp(row) <= maxStamp) return row;
 
-  const updatedAt = formatStamp(Math.min(Date.parse(row.updatedAt), maxStamp));
-  if (!row.fieldUpdatedAt) return { ...row, updatedAt };
+  const clampDatetime = (datetime: string): string =>
+    formatStamp(Math.min(Date.parse(datetime), maxStamp));
+  const clampedRow = { ...row, updatedAt: clampDatetime(row.updatedAt) };
+  if (row.createdAt) clampedRow.createdAt = clampDatetime(row.createdAt);
+  if (!row.fieldUpdatedAt) return clampedRow;
   const clampedEntries = Object.entries(row.fieldUpdatedAt).map(([unitName, stamp = 0]) => [
     unitName,
     Math.min(stamp, maxStamp),
   ]);
-  return { ...row, updatedAt, fieldUpdatedAt: Object.fromEntries(clampedEntries) };
+  return { ...clampedRow, fieldUpdatedAt: Object.fromEntries(clampedEntries) };
 }
