@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { EditorHost } from '@/components/editor/editor-host';
+import { DialogProvider } from '@/components/ui/dialog-provider';
+import { InertView } from '@/components/ui/inert-view';
+import { ToastHost } from '@/components/ui/toast-host';
+import { useStores } from '@/hooks/use-stores';
+
+import { FailureScreen } from './failure-screen';
+import { RootNavigator } from './navigation/root-navigator';
+import type { Runtime } from './start-runtime';
+import { useSaveErrorToast } from './use-save-error-toast';
+
+function NavigatorBehindEditor(): ReactNode {
+  const isEditorOpen = useStore(useStores().editorStore, (state) => state.request !== null);
+  return (
+    <InertView isInert={isEditorOpen}>
+      <RootNavigator />
+    </InertView>
+  );
+}
+
+export function AppContent({ runtime }: { runtime: Runtime }): ReactNode {
+  const { listStore } = useStores();
+  const startupStatus = useStore(runtime.startupStore, (state) => state.status);
+  const listStatus = useStore(listStore, (state) => state.status);
+  useSaveErrorToast();
+
+  function reopenList(): void {
+    const { repository, openList } = listStore.getState();
+    if (repository) void openList(repository);
+  }
+
+  // The splash screen stays until the navigator or a failure screen hides it.
+  if (startupStatus === 'starting') return null;
+  if (startupStatus === 'failed') {
+    return <FailureScreen reason="unreadable" onRetry={() => void runtime.loadStoredData()} />;
+  }
+  if (listStatus === 'unreadable' || listStatus === 'newerVersion') {
+    return <FailureScreen reason={listStatus} onRetry={reopenList} />;
+  }
+  return (
+    <DialogProvider>
+      <NavigatorBehindEditor />
+      <EditorHost />
+      <ToastHost />
+    </DialogProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { RootStackParams } from '@/hooks/use-app-navigation';
+import { useStores } from '@/hooks/use-stores';
+import { useTheme } from '@/hooks/use-theme';
+
+import { FirstRunScreen } from '../screens/first-run-screen';
+import { MapScreen } from '../screens/map-screen';
+import { NotePadScreen } from '../screens/note-pad-screen';
+import { ResetPasswordScreen } from '../screens/reset-password-screen';
+import { SignInScreen } from '../screens/sign-in-screen';
+import { SignUpScreen } from '../screens/sign-up-screen';
+import { LINKING } from './linking';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const status = useStore(useStores().accountStore, (state) => state.status);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const appName = t('common.appName');
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{
+        formatter: (options) => (options?.title ? `${options.title} – ${appName}` : appName),
+      }}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {status === 'firstRun' && <Stack.Screen name="FirstRun" component={FirstRunScreen} />}
+        {(status === 'device' || status === 'web') && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="NotePad" component={NotePadScreen} />
+            <Stack.Screen name="Map" component={MapScreen} />
+          </>
+        )}
+        {status !== 'web' && (
+          // The key closes these screens when the user leaves them by choosing device storage.
+          <Stack.Group navigationKey={status}>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function BulkToolsScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { GroupTabs } from '@/components/groups/group-tabs';
+import { TaskListPage } from '@/components/list/task-list-page';
+import { PageScreen } from '@/components/ui/page-screen';
+
+export function ListScreen(): ReactNode {
+  return (
+    <PageScreen>
+      <GroupTabs />
+      <TaskListPage date={null} />
+    </PageScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { dueDateSchema, MAX_DUE_DATE, MIN_DUE_DATE, reminderTimeSchema } from '@tickover/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { DialogActions } from '@/components/ui/dialog-actions';
+import { FieldError } from '@/components/ui/field-error';
+import { BORDER, RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { TYPOGRAPHY } from '@/constants/typography';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useTheme } from '@/hooks/use-theme';
+
+interface BrowserPickerFormProps {
+  type: 'date' | 'time';
+  label: string;
+  initialValue: string;
+  onClose: (value: string | null) => void;
+}
+
+export function BrowserPickerForm({
+  type,
+  label,
+  initialValue,
+  onClose,
+}: BrowserPickerFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, fontScale } = useTheme();
+  const { formatDate } = useFormatters();
+  const [value, setValue] = useState(initialValue);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isDatePicker = type === 'date';
+  const isValid = (isDatePicker ? dueDateSchema : reminderTimeSchema).safeParse(value).success;
+
+  function submitValue(): void {
+    setHasSubmitted(true);
+    if (isValid) onClose(value);
+  }
+
+  return (
+    <>
+      {isDatePicker && (
+        <AppText weight="semibold" color="accentText">
+          {formatDate(isValid ? value : initialValue, 'weekdayDateYear')}
+        </AppText>
+      )}
+      <input
+        type={type}
+        aria-label={label}
+        value={value}
+        min={isDatePicker ? MIN_DUE_DATE : undefined}
+        max={isDatePicker ? MAX_DUE_DATE : undefined}
+        onChange={(event) => setValue(event.target.value)}
+        onKeyUp={(event) => event.key === 'Enter' && value !== initialValue && submitValue()}
+        style={{
+          minHeight: SIZE.button,
+          paddingInline: SPACING.md,
+          border: `${BORDER.medium}px solid ${colors.divider}`,
+          borderRadius: RADIUS.button,
+          outlineColor: colors.accent,
+          backgroundColor: colors.surface,
+          color: colors.text,
+          fontFamily: 'system-ui',
+          fontSize: TYPOGRAPHY.body.fontSize * fontScale,
+        }}
+      />
+      {hasSubmitted && !isValid && (
+        <FieldError message={t(isDatePicker ? 'common.limits.dueDate' : 'common.invalidTime')} />
+      )}
+      <DialogActions
+        confirmLabel={t('common.ok')}
+        onConfirm={submitValue}
+        onCancel={() => onClose(null)}
+      />
+    </>
+  );
+}

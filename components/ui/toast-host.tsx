@@ -1,0 +1,105 @@
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { SHADOWS } from '@/constants/colors';
+import { MAX_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { DURATION_MS } from '@/constants/motion';
+import { useStores } from '@/hooks/use-stores';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
+import type { Toast } from '@/stores/toast-store';
+
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
+
+const FADE_IN = FadeIn.duration(DURATION_MS.fade);
+
+function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactNode {
+  const styles = useStyles();
+  useAnnouncement(toast.message);
+
+  useEffect(() => {
+    const timer = setTimeout(onHide, DURATION_MS.toast);
+    return () => clearTimeout(timer);
+  }, [toast, onHide]);
+
+  return (
+    <Animated.View entering={FADE_IN} style={styles.toast}>
+      <AppText variant="control" color="inverseText" style={styles.message}>
+        {toast.message}
+      </AppText>
+      <View style={styles.actions}>
+        {toast.actions?.map((action) => (
+          <Touchable
+            key={action.label}
+            style={styles.action}
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+          >
+            <AppText variant="control" weight="bold" color="inverseAccent">
+              {action.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Shows the current toast above the pager bar and the tabs. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const { isWide } = useTheme();
+  const { toast, hideToast } = useStore(useStores().toastStore);
+  const bottom = useSafeAreaInsets().bottom + SIZE.pagerBar + (isWide ? 0 : SIZE.tabBar);
+
+  return (
+    <View role="status" style={[styles.host, { bottom }]}>
+      {toast && <ToastView toast={toast} onHide={hideToast} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: MAX_WIDTH.form,
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: SHADOWS.floating,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '50%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  actions: { flexDirection: 'row' },
+  action: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.button,
+  },
+}));

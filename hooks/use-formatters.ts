@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+
+import type { Formatters } from '@/utils/formatters';
+
+export const FormattersContext = createContext<Formatters | null>(null);
+
+/** The result changes with the language and the current date. */
+export function useFormatters(): Formatters {
+  const formatters = use(FormattersContext);
+  if (!formatters) throw new Error('useFormatters requires a FormattersContext ancestor');
+  return formatters;
+}
