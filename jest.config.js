@@ -31,6 +31,13 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    // Screens are tested as they ship: compiled by the React Compiler.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup-phone.ts'],
     transformIgnorePatterns: [

@@ -9,7 +9,7 @@ export const ROW_SIZE = {
 /** Widths at a font scale of 1. */
 export const COLUMN_WIDTH = {
   done: 44,
-  priority: 22,
+  priority: 20,
   note: 44,
   widePriority: 60,
   wideDueDate: 130,
@@ -25,5 +25,3 @@ export const SWIPE_DISTANCE = {
   /** Releasing beyond this runs the action. */
   action: 80,
 } as const;
-
-export const PAGE_TURN = { perspective: 1600, angleDegrees: 90 } as const;

@@ -14,8 +14,9 @@ import type { ToastAction } from '@/stores/toast-store';
 import { useRescheduleCommands } from './use-reschedule-commands';
 
 interface CompletionCommands {
-  completeTasks(taskIds: string[]): Promise<void>;
-  toggleDone(task: Task): Promise<void>;
+  /** Resolves to false when nothing was stored. */
+  completeTasks(taskIds: string[]): Promise<boolean>;
+  toggleDone(task: Task): void;
 }
 
 /** Completes and reopens tasks, with the haptic and the Undo toasts. */
@@ -63,10 +64,11 @@ export function useCompletionCommands(): CompletionCommands {
     );
   }
 
-  async function completeTasks(taskIds: string[]): Promise<void> {
+  async function completeTasks(taskIds: string[]): Promise<boolean> {
     services.playTickHaptic();
     const completions = await taskActions.completeTasks(taskIds);
     if (completions?.length) showCompletionToast(completions);
+    return completions !== null;
   }
 
   async function reopenTask(taskId: string): Promise<void> {
@@ -81,6 +83,6 @@ export function useCompletionCommands(): CompletionCommands {
 
   return {
     completeTasks,
-    toggleDone: (task) => (task.done ? reopenTask(task.id) : completeTasks([task.id])),
+    toggleDone: (task) => void (task.done ? reopenTask(task.id) : completeTasks([task.id])),
   };
 }

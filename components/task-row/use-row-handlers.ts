@@ -12,7 +12,10 @@ import type { RowHandlers } from './task-row';
  * `orderedTasks` is the order for the editor's Previous and Next. A change to it does not change the
  * identity of the result.
  */
-export function useRowHandlers(orderedTasks: readonly Task[]): RowHandlers {
+export function useRowHandlers(
+  orderedTasks: readonly Task[],
+  onToggleSelected?: RowHandlers['onToggleSelected'],
+): RowHandlers {
   const navigation = useAppNavigation();
   const { editorStore } = useStores();
   const { toggleDone } = useCompletionCommands();
@@ -28,8 +31,9 @@ export function useRowHandlers(orderedTasks: readonly Task[]): RowHandlers {
       editorStore
         .getState()
         .openEditor({ kind: 'edit', taskId: task.id, orderedTasks: orderedTasksRef.current }),
-    onToggleDone: (task) => void toggleDone(task),
+    onToggleDone: toggleDone,
     onOpenNotes: (task) => navigation.navigate('NotePad', { taskId: task.id }),
     onReschedule: (task) => void promptMoveTasks([task]),
+    onToggleSelected,
   };
 }

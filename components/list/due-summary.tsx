@@ -1,0 +1,58 @@
+import type { DueCounts } from '@tickover/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SIZE, SPACING } from '@/constants/layout';
+
+const SEPARATOR = ' · ';
+
+export function DueSummary({
+  overdueCount,
+  dueTodayCount,
+  onPress,
+}: DueCounts & { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const overdueText = overdueCount > 0 && t('list.header.overdue', { count: overdueCount });
+  const dueTodayText = dueTodayCount > 0 && t('list.header.dueToday', { count: dueTodayCount });
+  const summary = [overdueText, dueTodayText].filter(Boolean).join(', ');
+
+  if (!summary) {
+    return (
+      <AppText variant="caption" color="secondaryText">
+        {t('list.header.nothingDue')}
+      </AppText>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={t('list.header.goToFirst', { summary })}
+      style={styles.button}
+      onPress={onPress}
+    >
+      <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" weight="semibold" color="overdueText">
+          {overdueText}
+        </AppText>
+        {overdueText && dueTodayText && SEPARATOR}
+        <AppText variant="caption" weight="semibold" color="dueTodayText">
+          {dueTodayText}
+        </AppText>
+      </AppText>
+    </Touchable>
+  );
+}
+
+// The touch target extends over the weekday above it.
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'flex-end',
+    marginTop: -SPACING.xxl,
+    paddingTop: SPACING.xxl,
+    borderRadius: RADIUS.page,
+  },
+});
