@@ -19,17 +19,15 @@ export interface ImportOptions {
 }
 
 /** Content that is left out of the import. */
-export const SKIP_CODES = [
-  'alreadyInList',
-  'untitled',
-  'deleted',
-  'abandoned',
-  'seriesEnded',
-  'section',
-  'notTask',
-  'ignoredColumn',
-] as const;
-export type SkipCode = (typeof SKIP_CODES)[number];
+export type SkipCode =
+  | 'alreadyInList'
+  | 'untitled'
+  | 'deleted'
+  | 'abandoned'
+  | 'seriesEnded'
+  | 'section'
+  | 'notTask'
+  | 'ignoredColumn';
 
 /** A value that has no field of its own, and is appended to the task's notes. */
 export type NoteCode =

@@ -24,6 +24,8 @@ import type { SourceFile, SourceRecord } from './source-record';
 // Part of the stored format: a change would let files that were imported before be added again.
 const IMPORT_NAMESPACE = parseUuid('b3f0a7c4-6d1e-4f58-8c29-5e7a9d04b1c6');
 const REPLACEMENT_CHARACTER = '\uFFFD';
+/** Markdown around a list that was copied from a chat or a web page. */
+const CODE_FENCE = /^\uFEFF?```\w*\n([^]*)\n```\n*$/;
 const JSON_START = /^(?:\{\s*["}]|\[\s*[[{"\]])/;
 
 const VENDOR_TABLES = [
@@ -60,7 +62,7 @@ function parseJson(text: string): unknown {
 function readSourceFile(options: ImportOptions): SourceFile | null {
   assertFileSize(options.text.length, MAX_IMPORT_MEGABYTES);
   if (options.text.includes('\0')) throw createNotUtf8Error();
-  const text = options.text.replace(/\r\n/g, '\n');
+  const text = options.text.replace(/\r\n/g, '\n').replace(CODE_FENCE, '$1');
   // `trim` also removes a byte-order mark.
   const content = text.trim();
   if (content === '') throw new FileError('emptyFile', 'file is empty');
@@ -68,8 +70,7 @@ function readSourceFile(options: ImportOptions): SourceFile | null {
     throw new FileError('unexpectedBackup', 'file is a Tickover backup; restore it instead');
   }
   if (JSON_START.test(content)) return readGoogleTasks(parseJson(content), options);
-  if (/^BEGIN:VCALENDAR/i.test(content))
-    return readIcalendar(content.replace(/\r/g, '\n'), options);
+  if (/^BEGIN:VCALENDAR/i.test(content)) return readIcalendar(content, options);
   return readCsv(text, options);
 }
 

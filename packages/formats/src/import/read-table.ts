@@ -28,6 +28,7 @@ interface TableLayout {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 100;
+const MAX_TITLE_ROW_COUNT = 3;
 const HEADER_SEARCH_LENGTH = 100_000;
 /** Above the task limit, because an export also has rows for notes and sections. */
 const MAX_ROW_COUNT = 2 * MAX_TASK_COUNT;
@@ -46,14 +47,19 @@ function findHeader(text: string, scoreHeader: HeaderScorer): TableLayout | null
     const preview = HEADER_SEARCH_ROW_COUNT;
     const { data, meta } = Papa.parse<string[]>(searchText, { delimiter, preview });
     const newline = meta.linebreak as TableLayout['newline'];
-    return data.map((cells, index) => {
-      const columnNames = cells.map(normalizeName);
-      const [score, cellCount] = [scoreHeader(columnNames), columnNames.filter(Boolean).length];
-      return { delimiter, newline, headerRowNumber: index + 1, score, cellCount };
-    });
+    return data
+      .map((cells, index) => ({ headerRowNumber: index + 1, names: cells.map(normalizeName) }))
+      .filter(({ names }) => names.some(Boolean))
+      .map(({ headerRowNumber, names }, precedingRowCount) => {
+        const score = scoreHeader(names);
+        // One familiar word far down a file is prose or code, not a header.
+        const isHeader = score > (precedingRowCount > MAX_TITLE_ROW_COUNT ? 1 : 0);
+        const cellCount = names.filter(Boolean).length;
+        return { delimiter, newline, headerRowNumber, isHeader, score, cellCount };
+      });
   });
   const headers = candidates
-    .filter(({ score }) => score > 0)
+    .filter(({ isHeader }) => isHeader)
     .sort((left, right) => right.score - left.score || right.cellCount - left.cellCount);
   return headers[0] ?? null;
 }

@@ -57,6 +57,6 @@ export function readGoogleSchedule(
 ): Pick<SourceRecord, 'repeatText' | 'repeat'> {
   const repeatText = formatRrule(schedule);
   const pattern = parseRrule(repeatText, dueDate, timeZone);
-  const firstDate = parseIsoDate(schedule.first_instance_date ?? '', null)?.date;
+  const firstDate = parseIsoDate(schedule.first_instance_date ?? '', 'UTC')?.date;
   return { repeatText, repeat: pattern && { ...pattern, firstDate } };
 }

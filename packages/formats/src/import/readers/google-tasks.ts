@@ -43,7 +43,7 @@ function readTask(task: GoogleTask, rowNumber: number, timeZone: string): Source
     notes: task.notes ?? '',
     dueText: startText ?? task.due ?? '',
     // `start` is an instant, whereas `due` is midnight UTC standing for a date.
-    due: startText ? parseIsoDate(startText, timeZone) : parseIsoDate(task.due ?? '', null),
+    due: startText ? parseIsoDate(startText, timeZone) : parseIsoDate(task.due ?? '', 'UTC'),
     isDone: task.status === 'completed',
     completion: parseIsoDate(task.completed ?? '', timeZone),
     isSubtask: Boolean(task.parent),

@@ -20,10 +20,17 @@ type Component = [name: string, properties: Property[], components: Component[]]
 /** Indexed by the iCalendar priority, in which 0 means none. */
 const PRIORITIES = [3, 1, 1, 2, 2, 3, 4, 4, 5, 5];
 
+/** ical.js rejects a keyword with space after it. Space before a folded line is content. */
+function trimLineEnds(text: string): string {
+  return text
+    .split(/[\r\n]+/)
+    .map((line, index, lines) => (/^[ \t]+\S/.test(lines[index + 1] ?? '') ? line : line.trimEnd()))
+    .join('\n');
+}
+
 function parseCalendars(text: string): Component[] {
   try {
-    // ical.js matches BEGIN and END with no surrounding space.
-    const parsed = ICAL.parse(text.replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1'));
+    const parsed = ICAL.parse(trimLineEnds(text));
     return (typeof parsed[0] === 'string' ? [parsed] : parsed) as Component[];
   } catch (error) {
     throw new FileError('malformedCalendar', `iCalendar file is incomplete or invalid: ${error}`);

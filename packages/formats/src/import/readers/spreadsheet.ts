@@ -18,6 +18,7 @@ interface RowContext {
   table: Table;
   columns: ColumnIndexes;
   format: ImportFormat;
+  hasExportHeader: boolean;
   options: ImportOptions;
   parseDate: DateParser;
   /** `normalizeName`, cached because a column repeats a few values. */
@@ -27,6 +28,7 @@ interface RowContext {
 const OUTLOOK_COLUMNS = ['date completed', '% complete', 'categories', 'reminder on off'];
 /** Outlook writes 1 January 4501 for "no date". */
 const OUTLOOK_EMPTY_DATE = /\b4501\b/;
+const TOTAL_NAME = /^(?:grand )?total[es]?$/;
 const NUMERIC_PRIORITY = /^p?([1-5])(?: 0+| [a-z ]+)?$/;
 
 function detectFormat({ columnNames }: Table): ImportFormat {
@@ -72,6 +74,8 @@ function readRow(row: TableRow, context: RowContext): SourceRecord {
   const completion = parseDate(getValue('completion')) ?? statusDate;
   const isDone = getText('done') === '' ? completion !== null : (status ?? completion !== null);
 
+  const isTotalRow =
+    row === table.rows.at(-1) && !due && TOTAL_NAME.test(normalizeName(getText('title')));
   const [groupName, ...otherCategories] =
     format === 'outlook' ? getText('group').split(/[;,]/) : [getText('group')];
   const tags = [...otherCategories, getText('tags')].map((tag) => tag.trim()).filter(Boolean);
@@ -79,8 +83,9 @@ function readRow(row: TableRow, context: RowContext): SourceRecord {
   return {
     rowNumber,
     title: getText('title'),
+    skipCode: isTotalRow ? 'notTask' : undefined,
     // Space around a note is padding in a typed file, and content in an export.
-    notes: format === 'tickover' ? getRawValue(row, columns.notes) : getText('notes'),
+    notes: context.hasExportHeader ? getRawValue(row, columns.notes) : getText('notes'),
     groupName,
     priority,
     dueText,
@@ -127,7 +132,16 @@ export function readSpreadsheet(table: Table, options: ImportOptions): SourceFil
     getCell(table, row, 'start date'),
   ]);
   const parseDate = createDateParser(dateTexts, options);
-  const context = { table, columns, format, options, parseDate, getName: memoize(normalizeName) };
+  const hasExportHeader = table.header.cells.join() === CSV_COLUMNS.join();
+  const context = {
+    table,
+    columns,
+    format,
+    hasExportHeader,
+    options,
+    parseDate,
+    getName: memoize(normalizeName),
+  };
   return {
     format,
     records: table.rows.map((row) => readRow(row, context)),

@@ -3,6 +3,7 @@ import { getCell, getExtraCells, type Table, type TableRow } from '../read-table
 import { joinNonEmpty, type SourceFile, type SourceRecord } from '../source-record';
 import { createDateParser, type DateParser } from '../values/date-parser';
 import { hasRepeatPrefix, parseRepeatPhrase } from '../values/repeat-phrase';
+import { normalizeName } from '../values/vocabulary';
 
 export const TODOIST_COLUMNS = ['type', 'content', 'priority'];
 
@@ -67,7 +68,7 @@ export function readTodoist(table: Table, options: ImportOptions): SourceFile {
   const records: SourceRecord[] = [];
   let lastTask: SourceRecord | undefined;
   for (const row of table.rows) {
-    const type = getCell(table, row, 'type').toLowerCase();
+    const type = normalizeName(getCell(table, row, 'type'));
     const title = getCell(table, row, 'content');
     if (type === 'task') {
       lastTask = readTask(row);

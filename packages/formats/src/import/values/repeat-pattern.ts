@@ -36,6 +36,8 @@ export interface RepeatPattern {
   /** The number of occurrences from `firstDate`, or else from the due date. */
   occurrenceCount?: number;
   firstDate?: CalendarDate;
+  /** For "third Sunday" (`ordinal` 3) or "last Friday" (-1), which only sets the first date. */
+  nthWeekday?: { ordinal: number; weekday: number };
   /** The source has a condition that these fields cannot hold, such as "third Sunday". */
   hasOtherCondition?: boolean;
 }

@@ -1,8 +1,11 @@
 import {
+  addCalendarDays,
   addCalendarMonths,
   type CalendarDate,
+  DAYS_PER_WEEK,
   foldText,
   getDayOfMonth,
+  isDueDateInRange,
   setDayOfMonth,
 } from '@tickover/domain';
 
@@ -21,7 +24,13 @@ export interface RepeatPhrase {
 const PREFIX = /^(?:every|ev|each|after|cada|todos|todas|chaque|tous|toutes|ogni)\b!?/;
 const CLAUSE_KEYWORD = /\b(starting|starts|from|desde|dal|until|ending|ends|hasta|fino)\b/;
 const START_KEYWORDS = new Set(['starting', 'starts', 'from', 'desde', 'dal']);
-const WEEK_ORDINAL = /^(?:[1-5]|first|second|third|fourth|fifth|last)$/;
+const WEEK_ORDINALS = indexNames([
+  [1, '1|first'],
+  [2, '2|second'],
+  [3, '3|third'],
+  [4, '4|fourth'],
+  [-1, 'last'],
+]);
 
 const NAMED_PATTERNS = indexNames<RepeatPattern>([
   [
@@ -52,7 +61,10 @@ function addDayCondition(pattern: RepeatPattern, words: readonly string[]): Repe
   if (words.length === 0) return pattern;
   if (weekdays.length === words.length) return { ...pattern, weekdays };
   if (monthDay >= 1 && monthDay <= LAST_MONTH_DAY) return { ...pattern, monthDay };
-  return { ...pattern, hasOtherCondition: true };
+  const ordinal = WEEK_ORDINALS.get(words[0]);
+  const nthWeekday =
+    ordinal && weekdays.length === 1 ? { ordinal, weekday: weekdays[0] } : undefined;
+  return { ...pattern, nthWeekday, hasOtherCondition: true };
 }
 
 function parsePattern(words: readonly string[], hasPrefix: boolean): RepeatPattern | null {
@@ -74,15 +86,29 @@ function parsePattern(words: readonly string[], hasPrefix: boolean): RepeatPatte
   if (!hasPrefix) return null;
   if (words.some((word) => MONTH_NUMBERS.has(word))) return { unit: 'year', interval: 1 };
   const monthly = addDayCondition({ unit: 'month', interval: 1 }, words);
-  const isNthWeekday = WEEK_ORDINAL.test(words[0] ?? '') && WEEKDAY_NUMBERS.has(words[1]);
-  return monthly.monthDay || isNthWeekday ? monthly : null;
+  return monthly.monthDay || monthly.nthWeekday ? monthly : null;
+}
+
+function getNthWeekday(
+  dateInMonth: CalendarDate,
+  { ordinal, weekday }: NonNullable<RepeatPattern['nthWeekday']>,
+): CalendarDate {
+  const weekStart =
+    ordinal === -1
+      ? addCalendarDays(setDayOfMonth(dateInMonth, LAST_MONTH_DAY), 1 - DAYS_PER_WEEK)
+      : setDayOfMonth(dateInMonth, 1 + (ordinal - 1) * DAYS_PER_WEEK);
+  return getWeekdayOnOrAfter(weekStart, weekday);
 }
 
 function getFirstOccurrence(
-  { weekdays, monthDay }: RepeatPattern,
+  { weekdays, monthDay, nthWeekday }: RepeatPattern,
   from: CalendarDate,
 ): CalendarDate {
   if (weekdays) return weekdays.map((weekday) => getWeekdayOnOrAfter(from, weekday)).sort()[0];
+  if (nthWeekday) {
+    const date = getNthWeekday(from, nthWeekday);
+    return date >= from ? date : getNthWeekday(addCalendarMonths(from, 1), nthWeekday);
+  }
   if (!monthDay) return from;
   return setDayOfMonth(addCalendarMonths(from, Number(monthDay < getDayOfMonth(from))), monthDay);
 }
@@ -118,5 +144,6 @@ export function parseRepeatPhrase(
     else pattern.endDate = clauseDate.date;
   }
   const date = getFirstOccurrence(pattern, start?.date ?? today);
+  if (!isDueDateInRange(date)) return null;
   return { pattern, firstDue: { date, time, isYearAssumed: start?.isYearAssumed } };
 }

@@ -13,7 +13,7 @@ export function indexNames<Value>(entries: readonly [Value, string][]): Map<stri
 
 /** Reduces a header or keyword to its words: ` Due_Date: ` becomes `due date`. */
 export function normalizeName(text: string): string {
-  return foldText(text)
+  return foldText(text.normalize('NFKC'))
     .replace(/[\s_\-.:?*/()"'\u200B]+/g, ' ')
     .trim();
 }
