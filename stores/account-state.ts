@@ -5,6 +5,7 @@ import type {
   Profile,
   ResetConfirmRequest,
 } from '@tickover/domain';
+import type { GeocodeResult } from '@tickover/geocoder';
 
 import type { Account } from '@/services/session-repository';
 import type { ProfileChanges } from '@/services/sync/profile-changes';
@@ -42,6 +43,8 @@ export interface AccountState extends ActiveStorageState {
   /** Keeps the queue for the account's next sign-in and removes the rest of its cache. */
   signOut(): Promise<void>;
   deleteAccount(password: string): Promise<void>;
+  /** Asks the server. Rejects without a request unless `status` is `web`. */
+  geocodeAddress(text: string): Promise<GeocodeResult | null>;
   /** Pushes the queue first, so that the export matches the screen. */
   sendExport(request: ExportRequest): Promise<void>;
 }

@@ -85,10 +85,12 @@ export function createAccountStore(options: AccountStoreOptions): AccountStore {
       if (account) await clearAccountCache(account.userId, cacheOptions, services);
     }
 
-    async function sendAuthorizedRequest(send: (token: string) => Promise<void>): Promise<void> {
+    async function sendAuthorizedRequest<Body>(
+      send: (token: string) => Promise<Body>,
+    ): Promise<Body> {
       const { token } = getConnection();
       try {
-        await send(token);
+        return await send(token);
       } catch (error) {
         if (hasErrorCode(error, 'unauthorized')) await storage.expireToken(token);
         throw error;
@@ -176,6 +178,9 @@ export function createAccountStore(options: AccountStoreOptions): AccountStore {
         await sendAuthorizedRequest((token) => apiClient.deleteAccount(password, { token }));
         await endSession({ shouldKeepQueue: false });
       },
+
+      geocodeAddress: (text) =>
+        sendAuthorizedRequest((token) => apiClient.geocodeAddress(text, { token })),
 
       async sendExport(request) {
         const result = await getConnection().syncNow();

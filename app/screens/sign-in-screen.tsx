@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SignInForm } from '@/components/account/sign-in-form';
+
 export function SignInScreen(): ReactNode {
-  return null;
+  return <SignInForm />;
 }

@@ -5,6 +5,7 @@ import {
   pushResponseSchema,
   sessionResponseSchema,
 } from '@tickover/domain';
+import { geocodeResultSchema } from '@tickover/geocoder';
 import { AxiosError, type AxiosRequestConfig, create as createAxios, isAxiosError } from 'axios';
 import { z } from 'zod';
 
@@ -86,6 +87,13 @@ export function createAxiosApiClient(apiUrl: string, timeoutMs = REQUEST_TIMEOUT
         ...context,
       });
     },
+    geocodeAddress: (text, context) =>
+      sendRequest(geocodeResultSchema.nullable(), {
+        method: 'GET',
+        url: '/geocode',
+        params: { text },
+        ...context,
+      }),
     sendExport: (data, context) => sendCommand({ url: '/export', data, ...context }),
   };
 }

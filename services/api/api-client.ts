@@ -7,6 +7,7 @@ import type {
   SessionResponse,
   SignupRequest,
 } from '@tickover/domain';
+import type { GeocodeResult } from '@tickover/geocoder';
 
 export interface RequestContext {
   token: string;
@@ -23,5 +24,6 @@ export interface ApiClient {
   deleteAccount(password: string, context: RequestContext): Promise<void>;
   pullChanges(cursor: string, context: RequestContext): Promise<PullResponse>;
   pushChanges(request: PushRequest, context: RequestContext): Promise<void>;
+  geocodeAddress(text: string, context: RequestContext): Promise<GeocodeResult | null>;
   sendExport(request: ExportRequest, context: RequestContext): Promise<void>;
 }

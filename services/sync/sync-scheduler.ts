@@ -27,21 +27,26 @@ export function startSyncScheduler(engine: SyncEngine, appLifecycle: AppLifecycl
   let changeTimer: ReturnType<typeof setTimeout> | undefined;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let hasDeferredChange = false;
 
   const hasQueue = (): boolean => countPendingRecords(engine.repository.storedList) > 0;
 
-  function runCycle(): void {
-    clearTimeout(changeTimer);
-    changeTimer = undefined;
-    void engine.runCycle();
+  function scheduleChangeCycle(): void {
+    changeTimer ??= setTimeout(() => {
+      changeTimer = undefined;
+      // During a backoff the change waits for the retry.
+      hasDeferredChange = failureCount > 0;
+      if (!hasDeferredChange && hasQueue()) void engine.runCycle();
+    }, CHANGE_DELAY_MS);
   }
 
   function scheduleNextCycle(result: CycleResult): void {
     failureCount = result.isSuccess ? 0 : failureCount + 1;
+    if (result.isSuccess && hasDeferredChange) scheduleChangeCycle();
     clearTimeout(pollTimer);
     pollTimer = setTimeout(
       () => {
-        if (appLifecycle.isActive() || (failureCount > 0 && hasQueue())) runCycle();
+        if (appLifecycle.isActive() || (failureCount > 0 && hasQueue())) void engine.runCycle();
       },
       result.isSuccess ? POLL_INTERVAL_MS : getRetryDelayMs(failureCount, result.error),
     );
@@ -49,16 +54,11 @@ export function startSyncScheduler(engine: SyncEngine, appLifecycle: AppLifecycl
 
   engine.subscribe(scheduleNextCycle);
   const unsubscribeFromList = engine.repository.subscribe((write) => {
-    if (!write || !hasPendingRecord(write)) return;
-    changeTimer ??= setTimeout(() => {
-      changeTimer = undefined;
-      // During a backoff the change waits for the retry.
-      if (failureCount === 0) runCycle();
-    }, CHANGE_DELAY_MS);
+    if (write && hasPendingRecord(write)) scheduleChangeCycle();
   });
   // The system suspends timers in the background, so the queue is sent on the way there.
   const unsubscribeFromLifecycle = appLifecycle.subscribe((isActive) => {
-    if (!isActive && hasQueue()) runCycle();
+    if (!isActive && hasQueue()) void engine.runCycle();
   });
 
   return () => {

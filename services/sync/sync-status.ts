@@ -29,3 +29,8 @@ export function getSyncFailure(error: unknown): SyncFailure {
   if (!(error instanceof ApiError)) return 'storage';
   return hasErrorCode(error, 'network', 'timeout') ? 'network' : 'server';
 }
+
+/** Also true on a network that leads nowhere, such as Wi-Fi with no internet. */
+export function isOffline({ isConnected, failure }: SyncStatus): boolean {
+  return !isConnected || failure === 'network';
+}

@@ -8,7 +8,9 @@ import {
   type SessionResponse,
   type SignupRequest,
 } from '@tickover/domain';
+import type { GeocodeResult } from '@tickover/geocoder';
 
+import { createFakeGeocoder } from '@/dev/fake-geocoder';
 import type { ApiClient, RequestContext } from '@/services/api/api-client';
 import { ApiError } from '@/services/api/api-error';
 
@@ -80,6 +82,12 @@ export class FakeApiClient implements ApiClient {
   async pushChanges(request: PushRequest, { token }: RequestContext): Promise<void> {
     await this.beginRequest('pushChanges');
     this.server.authenticateToken(token).mergeRows(request);
+  }
+
+  async geocodeAddress(text: string, { token }: RequestContext): Promise<GeocodeResult | null> {
+    await this.beginRequest('geocodeAddress');
+    this.server.authenticateToken(token);
+    return createFakeGeocoder().geocode(text);
   }
 
   async sendExport(request: ExportRequest, { token }: RequestContext): Promise<void> {
