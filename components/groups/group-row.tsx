@@ -39,7 +39,7 @@ export function GroupRow({ group, taskCount, commands }: GroupRowProps): ReactNo
         </AppText>
       </View>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('settings.groups.rename', { name })}
         onPress={() => void commands.renameGroup(group)}
       />

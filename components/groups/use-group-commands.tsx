@@ -31,8 +31,8 @@ export function useGroupCommands(): GroupCommands {
       const existingGroup = findGroupByName(listStore.getState().snapshot.groups, name);
       if (existingGroup) {
         showToast({ message: t('list.groups.nameTaken', { name: existingGroup.name }) });
-      } else {
-        await groupActions.addGroup({ name });
+      } else if (await groupActions.addGroup({ name })) {
+        showToast({ message: t('settings.groups.added', { name }) });
       }
     },
 

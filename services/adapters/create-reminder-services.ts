@@ -5,6 +5,7 @@ import notifee, {
   type Event,
   EventType,
   type Notification,
+  type TriggerNotification,
   TriggerType,
 } from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
@@ -18,6 +19,7 @@ import {
   type NotificationPermission,
   type NotificationText,
   type Notifier,
+  type ScheduledNotification,
 } from '../reminders/notifier';
 
 const CHANNEL_ID = 'reminders';
@@ -49,6 +51,16 @@ function buildNotification(id: string, text: NotificationText, doneLabel: string
   };
 }
 
+function decodeTriggerNotification({
+  notification: { id, data },
+}: TriggerNotification): ScheduledNotification {
+  return {
+    id: String(id),
+    fireAt: Number(data?.fireAt),
+    text: { title: String(data?.title), body: String(data?.body) },
+  };
+}
+
 async function forwardEvent(
   { type, detail }: Event,
   listener: NotificationListener,
@@ -73,6 +85,33 @@ async function forwardLaunchTap(listener: NotificationListener): Promise<void> {
 function createNotifeeNotifier(): Notifier {
   const storage = createAsyncStorage('notifier');
   let doneLabel = '';
+  // A force stop on Android removes the app's alarms, while notifee still lists them as pending.
+  let mayHaveLostAlarms = Platform.OS === 'android';
+
+  async function scheduleNotification(
+    id: string,
+    fireAt: number,
+    text: NotificationText,
+  ): Promise<void> {
+    // `data` returns from the native store unchanged on both platforms.
+    const data = { ...text, fireAt: String(fireAt) };
+    await notifee.createTriggerNotification(
+      { ...buildNotification(id, text, doneLabel), data },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: fireAt,
+        // Android drops an exact alarm silently unless the user grants a further permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  }
+
+  async function restoreAlarms(pending: ScheduledNotification[]): Promise<void> {
+    for (const { id, fireAt, text } of pending) {
+      if (fireAt > Date.now()) await scheduleNotification(id, fireAt, text);
+    }
+    mayHaveLostAlarms = false;
+  }
 
   async function getPermission(): Promise<NotificationPermission> {
     const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -86,19 +125,7 @@ function createNotifeeNotifier(): Notifier {
   }
 
   return {
-    async schedule(taskId, fireAt, text) {
-      // `data` returns from the native store unchanged on both platforms, for `getPending`.
-      const data = { ...text, fireAt: String(fireAt) };
-      await notifee.createTriggerNotification(
-        { ...buildNotification(taskId, text, doneLabel), data },
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: fireAt,
-          // Android drops an exact alarm silently unless the user grants a further permission.
-          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-        },
-      );
-    },
+    schedule: scheduleNotification,
 
     async display(taskId, text) {
       await notifee.displayNotification(buildNotification(taskId, text, doneLabel));
@@ -108,11 +135,9 @@ function createNotifeeNotifier(): Notifier {
     cancelAll: () => notifee.cancelAllNotifications(),
 
     async getPending() {
-      return (await notifee.getTriggerNotifications()).map(({ notification: { id, data } }) => ({
-        id: String(id),
-        fireAt: Number(data?.fireAt),
-        text: { title: String(data?.title), body: String(data?.body) },
-      }));
+      const pending = (await notifee.getTriggerNotifications()).map(decodeTriggerNotification);
+      if (mayHaveLostAlarms) await restoreAlarms(pending);
+      return pending;
     },
 
     async getDisplayedIds() {

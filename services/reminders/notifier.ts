@@ -49,7 +49,7 @@ export interface Notifier {
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
-  /** Must be called before the first `schedule` or `display` of each launch. */
+  /** Must be called before the first `schedule`, `display` or `getPending` of each launch. */
   setLabels(labels: NotifierLabels): Promise<void>;
   /** Has one listener at a time. Also reports the tap that launched the app. Omits summaries. */
   subscribe(listener: NotificationListener): () => void;

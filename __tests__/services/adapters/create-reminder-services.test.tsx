@@ -150,6 +150,20 @@ function describeAndroid(): void {
     expect(android.actions).toEqual([{ title: 'Done', pressAction: { id: 'done' } }]);
   });
 
+  test('sets the future alarms again once per launch, in case of a force stop', async () => {
+    nativeModule.getTriggerNotifications.mockResolvedValue([
+      { notification: { id: TASK_ID, data: { ...TEXT, fireAt: String(FIRE_AT) } } },
+      { notification: { id: 'summary:2020-01-01', data: { ...TEXT, fireAt: '1577869200000' } } },
+    ]);
+
+    await notifier.getPending();
+    await notifier.getPending();
+
+    expect(nativeModule.createTriggerNotification.mock.calls).toMatchObject([
+      [{ id: TASK_ID, ...TEXT }, { timestamp: FIRE_AT }],
+    ]);
+  });
+
   test('reports a blocked channel as denied', async () => {
     setAuthorizationStatus(STATUS.authorized);
     nativeModule.isChannelBlocked.mockResolvedValue(true);
