@@ -206,7 +206,7 @@ describe('algebraic properties', () => {
       priority: fc.integer({ min: 1, max: 5 }),
       notes: fc.constantFrom('', 'a', 'b'),
       groupId: fc.constantFrom(null, 'home'),
-      recurrenceWeekdays: fc.constantFrom(null, [1], [1, 4]),
+      recurrenceWeekdays: fc.constantFrom<number[] | null>(null, [1], [1, 4]),
     },
     { requiredKeys: [] },
   );

@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import type { CalendarDate, ListSnapshot, Task } from '@tickover/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TaskRow } from '@/components/task-row/task-row';
+import { useRowHandlers } from '@/components/task-row/use-row-handlers';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { PaperPage } from '@/components/ui/paper-page';
+import { RuledLines } from '@/components/ui/ruled-lines';
+import { CALENDAR_SIZE } from '@/constants/calendar';
+import { BORDER, SIZE, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/use-formatters';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
+import { capitalizeFirstLetter } from '@/utils/formatters';
+
+import { ForecastRow } from './forecast-row';
+
+interface DayPanelProps {
+  date: CalendarDate;
+  snapshot: ListSnapshot;
+  tasks: readonly Task[];
+  /** The routines that recur on `date`. Their rows follow those of `tasks`. */
+  forecastTasks: readonly Task[];
+  onOpenDay: (date: CalendarDate) => void;
+}
+
+export function DayPanel({
+  date,
+  snapshot,
+  tasks,
+  forecastTasks,
+  onOpenDay,
+}: DayPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fontScale } = useTheme();
+  const { formatDate } = useFormatters();
+  const rowTasks = [...tasks, ...forecastTasks];
+  const handlers = useRowHandlers(rowTasks);
+  const [contentHeight, setContentHeight] = useState<number | null>(null);
+  const isForecast = (task: Task): boolean => task.dueDate !== date;
+
+  return (
+    <PaperPage style={[styles.page, { minHeight: CALENDAR_SIZE.minDayPanel * fontScale }]}>
+      <View style={styles.header}>
+        <AppText variant="control" weight="bold" role="heading" isCompact style={styles.title}>
+          {capitalizeFirstLetter(formatDate(date, 'longWeekdayDate'))}
+        </AppText>
+        <Button
+          variant="text"
+          size="small"
+          isCompact
+          label={t('calendar.openDay')}
+          trailingIcon="chevron-forward"
+          onPress={() => onOpenDay(date)}
+        />
+      </View>
+      <View style={styles.body}>
+        {contentHeight !== null && (
+          <View style={[styles.fill, { top: contentHeight }]}>
+            <RuledLines />
+          </View>
+        )}
+        {/* Absolute, so that the list takes the panel's height inside a scrolling screen. */}
+        <View style={styles.fill}>
+          <FlashList
+            key={date}
+            data={rowTasks}
+            keyExtractor={(task) => task.id}
+            getItemType={(task) => (isForecast(task) ? 'forecast' : 'task')}
+            drawDistance={SIZE.row * 2}
+            maintainVisibleContentPosition={{ disabled: true }}
+            nestedScrollEnabled
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            ListEmptyComponent={
+              <View style={styles.emptyRow}>
+                <AppText color="secondaryText">{t('calendar.emptyDay')}</AppText>
+              </View>
+            }
+            renderItem={({ item: task }) =>
+              isForecast(task) ? (
+                <ForecastRow task={task} onOpen={handlers.onOpen} />
+              ) : (
+                <TaskRow
+                  task={task}
+                  group={snapshot.getGroup(task.groupId)}
+                  handlers={handlers}
+                  canUseWideLayout={false}
+                />
+              )
+            }
+          />
+        </View>
+      </View>
+    </PaperPage>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  page: { flexGrow: 1, marginHorizontal: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    borderBottomWidth: BORDER.thin,
+    borderBottomColor: colors.divider,
+  },
+  title: { flex: 1 },
+  body: { flexGrow: 1 },
+  fill: { ...StyleSheet.absoluteFill },
+  emptyRow: {
+    minHeight: SIZE.row,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderBottomWidth: BORDER.thin,
+    borderBottomColor: colors.divider,
+  },
+}));
