@@ -8,7 +8,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', 'change-epoch': 'src/commands/change-epoch.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -7,6 +7,7 @@ import type { ServerConfig } from './config';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate-database';
 import { createFileGeocoder } from './file-geocoder';
+import { startJobs } from './jobs/start-jobs';
 import { createSmtpMailer } from './mail/smtp-mailer';
 
 export type ServerOptions = ServerConfig &
@@ -34,7 +35,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const app = await buildApp(dependencies);
 
   async function closeConnections(): Promise<void> {
-    await app.close();
     mailer.close();
     await database.destroy();
   }
@@ -42,7 +42,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     await migrateDatabase(database);
     const url = await app.listen({ host: options.host, port: options.port });
-    return { url, close: closeConnections };
+    const stopJobs = startJobs({ ...dependencies, log: app.log });
+    return {
+      url,
+      async close() {
+        await Promise.all([stopJobs(), app.close()]);
+        await closeConnections();
+      },
+    };
   } catch (error) {
     await closeConnections();
     throw error;

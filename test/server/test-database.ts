@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Client } from 'pg';
 
-const ADMIN_DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://tickover:tickover@127.0.0.1:5432/tickover';
+import { DATABASE_URL } from '@/dev/database';
 
 export interface TestDatabase {
   url: string;
@@ -11,9 +10,9 @@ export interface TestDatabase {
 }
 
 async function runAdminStatement(statement: string): Promise<void> {
-  const client = new Client({ connectionString: ADMIN_DATABASE_URL });
+  const client = new Client({ connectionString: DATABASE_URL });
   await client.connect().catch((error: Error) => {
-    const { host } = new URL(ADMIN_DATABASE_URL);
+    const { host } = new URL(DATABASE_URL);
     throw new Error(
       `Cannot connect to PostgreSQL at ${host} (${error.message}). Start it, or set DATABASE_URL ` +
         'to a server on which the user may create databases.',
@@ -31,7 +30,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `tickover_test_${randomUUID().replaceAll('-', '')}`;
   await runAdminStatement(`create database ${name}`);
 
-  const url = new URL(ADMIN_DATABASE_URL);
+  const url = new URL(DATABASE_URL);
   url.pathname = name;
   return { url: url.href, drop: () => runAdminStatement(`drop database ${name} with (force)`) };
 }

@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 
-import { buildApp } from '../../server/src/app';
-import type { AppDependencies } from '../../server/src/app-dependencies';
-import { createDatabase, type Database } from '../../server/src/database/database';
-import { migrateDatabase } from '../../server/src/database/migrate-database';
-import { createSmtpMailer } from '../../server/src/mail/smtp-mailer';
+import { buildApp } from '@/server/src/app';
+import type { AppDependencies } from '@/server/src/app-dependencies';
+import { createDatabase, type Database } from '@/server/src/database/database';
+import { migrateDatabase } from '@/server/src/database/migrate-database';
+import { createSmtpMailer } from '@/server/src/mail/smtp-mailer';
+
 import { type SmtpListener, startSmtpListener } from './smtp-listener';
 import { createTestDatabase } from './test-database';
 

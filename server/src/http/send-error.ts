@@ -2,7 +2,17 @@ import type { ApiErrorBody } from '@tickover/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isConnectionError } from '../database/database';
+import { MailError, type MailFailure } from '../mail/mailer';
 import { ApiError } from './api-error';
+
+const MAIL_ERRORS: Record<MailFailure, ApiError> = {
+  recipientRejected: new ApiError('recipient_rejected', 'to: was refused by the mail server'),
+  messageTooLarge: new ApiError(
+    'payload_too_large',
+    "The email exceeds the mail server's size limit",
+  ),
+  unavailable: new ApiError('mail_unavailable', 'The mail server did not accept the email'),
+};
 
 function convertToApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
@@ -15,6 +25,7 @@ function convertToApiError(error: FastifyError | ApiError, request: FastifyReque
   if (statusCode < 500) return new ApiError('invalid_request', error.message, { statusCode });
 
   request.log.error({ err: error }, 'Request failed');
+  if (error instanceof MailError) return MAIL_ERRORS[error.failure];
   return isConnectionError(error)
     ? new ApiError('unavailable', 'The database is unavailable')
     : new ApiError('internal_error', 'The server failed to handle the request');

@@ -5,7 +5,7 @@ import { createToken } from '../auth/secrets';
 import type { Database } from '../database/database';
 import { MINUTE_MS } from '../durations';
 
-/** Longer than an SMTP attempt and the retries of the log write together. */
+/** Longer than an SMTP attempt. If its holder is killed, another instance continues after it. */
 const LEASE_MS = 3 * MINUTE_MS;
 
 export interface ReminderClaim {

@@ -1,4 +1,4 @@
-import type { CalendarDate, Task, TaskRow } from '@tickover/domain';
+import type { Task, TaskRow } from '@tickover/domain';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
@@ -22,13 +22,14 @@ export async function findTasksInGroups(
   return parseRows(await query.where(sql<boolean>`group_id = any(${groupIds})`).execute());
 }
 
-export async function findIncompleteTasks(
-  database: Database,
-  ownerId: string,
-  dueDate: CalendarDate,
-): Promise<Task[]> {
-  const query = selectRowJson(database, 'tasks', ownerId);
-  return parseRows(await query.where('incomplete_due_date', '=', dueDate).execute());
+export async function countLiveTaskBytes(database: Database, ownerId: string): Promise<number> {
+  const { byteCount } = await database
+    .selectFrom('tasks')
+    .select(sql<number>`coalesce(sum(octet_length(row_json)), 0)`.as('byteCount'))
+    .where('owner_id', '=', ownerId)
+    .where('deleted', '=', false)
+    .executeTakeFirstOrThrow();
+  return byteCount;
 }
 
 export async function findLiveTasks(database: Database, ownerId: string): Promise<Task[]> {
