@@ -1,0 +1,82 @@
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
+
+import type { HighlightedInputProps } from './highlighted-input';
+import { HighlightedText } from './highlighted-text';
+
+/** Gives the copy a line of height when the text is empty. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
+/**
+ * A textarea cannot style a part of its text or grow with it. Its text is transparent, and a styled
+ * copy behind it sets the height.
+ */
+export function HighlightedInput({
+  value,
+  ranges,
+  onSubmit,
+  style,
+  autoFocus,
+  ref,
+  ...inputProps
+}: HighlightedInputProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const inputRef = useRef<TextInput & HTMLTextAreaElement>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+
+  // `autoFocus` would scroll the sheet's container, because the sheet starts below the page.
+  useEffect(() => {
+    const textArea: HTMLTextAreaElement | null = inputRef.current;
+    if (!autoFocus || !textArea) return;
+    textArea.focus({ preventScroll: true });
+    textArea.setSelectionRange(textArea.value.length, textArea.value.length);
+  }, [autoFocus]);
+
+  return (
+    <View>
+      <View aria-hidden>
+        <HighlightedText
+          text={value + ZERO_WIDTH_SPACE}
+          ranges={ranges}
+          style={style}
+          highlightStyle={styles.highlight}
+        />
+      </View>
+      <TextInput
+        ref={inputRef}
+        multiline
+        value={value}
+        style={[style, styles.input, { caretColor: colors.accent } as object]}
+        onKeyPress={(event) => {
+          const { key, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+          if (key !== 'Enter' || isComposing) return;
+          event.preventDefault();
+          onSubmit();
+        }}
+        {...inputProps}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  input: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    color: colors.transparent,
+    // The caret is the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  highlight: {
+    color: colors.accentText,
+    backgroundColor: colors.accentBackground,
+    borderRadius: RADIUS.badge,
+    boxShadow: `0 0 0 ${SPACING.xxs}px ${colors.accentBackground}`,
+  },
+}));

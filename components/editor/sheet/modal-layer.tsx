@@ -1,0 +1,34 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+export interface ModalLayerProps {
+  /** The accessible name. */
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Covers the window. Android's back button and VoiceOver's escape gesture call `onDismiss`. */
+export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactNode {
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+export const SHEET_SIZE = {
+  handleArea: 20,
+  handleWidth: 36,
+  handleHeight: 5,
+  maxWidth: 560,
+  /** The least distance between the sheet and the status bar. */
+  topGap: 8,
+  /** The same for every task, so that Previous and Next stay in one position. */
+  editorHeight: 664,
+} as const;
+
+export const SHEET_DURATION_MS = 220;
+
+/** A drag shorter than this is a tap, and a longer horizontal drag scrolls the chips. */
+export const SHEET_DRAG_THRESHOLD = 10;
+
+export const EDITOR_SIZE = {
+  descriptionMaxHeight: 132,
+  notesHeight: 76,
+  priorityMinWidth: 220,
+} as const;
