@@ -53,10 +53,10 @@ module.exports = {
   projects: [
     createNodeProject('packages', ['<rootDir>/__tests__/packages/**/*.test.ts']),
     createNodeProject('server', ['<rootDir>/__tests__/server/**/*.test.ts']),
-    createNodeProject('client', [
-      '<rootDir>/__tests__/**/*.test.ts',
-      '!<rootDir>/__tests__/{packages,server}/**',
-    ]),
+    {
+      ...createNodeProject('client', ['<rootDir>/__tests__/**/*.test.ts']),
+      testPathIgnorePatterns: ['<rootDir>/__tests__/(packages|server)/'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

@@ -36,3 +36,6 @@ export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const UPPERCASE_LETTER_SPACING = 0.8;
 export const BROWSER_DEFAULT_FONT_SIZE = 16;
+/** The stack that react-native-web gives to text. */
+export const BROWSER_FONT_FAMILY =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

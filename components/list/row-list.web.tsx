@@ -25,7 +25,10 @@ export function RowList({
   }, [scrollTarget]);
 
   return (
-    <div ref={scrollerRef} style={{ flex: '1 1 0', overflow: 'hidden auto' }}>
+    <div
+      ref={scrollerRef}
+      style={{ display: 'flex', flexDirection: 'column', flex: '1 1 0', overflow: 'hidden auto' }}
+    >
       {header}
       <div ref={rowsRef}>
         {rows.slice(0, rowCount).map((row) => (

@@ -1,6 +1,6 @@
 import { useShowDialog } from '@/components/ui/dialog-provider';
 
-import { BrowserPickerForm } from './browser-picker-form.web';
+import { BrowserPickerForm } from './browser-picker-form';
 import type { Pickers } from './pickers';
 
 export function usePickers(): Pickers {

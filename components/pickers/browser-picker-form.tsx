@@ -2,13 +2,13 @@ import { dueDateSchema, MAX_DUE_DATE, MIN_DUE_DATE, reminderTimeSchema } from '@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
 import { DialogActions } from '@/components/ui/dialog-actions';
 import { FieldError } from '@/components/ui/field-error';
 import { BORDER, RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { TYPOGRAPHY } from '@/constants/typography';
-import { useFormatters } from '@/hooks/use-formatters';
+import { BROWSER_FONT_FAMILY, TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
+
+import { BrowserMonthGrid } from './browser-month-grid';
 
 interface BrowserPickerFormProps {
   type: 'date' | 'time';
@@ -25,7 +25,6 @@ export function BrowserPickerForm({
 }: BrowserPickerFormProps): ReactNode {
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
-  const { formatDate } = useFormatters();
   const [value, setValue] = useState(initialValue);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isDatePicker = type === 'date';
@@ -38,11 +37,6 @@ export function BrowserPickerForm({
 
   return (
     <>
-      {isDatePicker && (
-        <AppText weight="semibold" color="accentText">
-          {formatDate(isValid ? value : initialValue, 'weekdayDateYear')}
-        </AppText>
-      )}
       <input
         type={type}
         aria-label={label}
@@ -59,12 +53,15 @@ export function BrowserPickerForm({
           outlineColor: colors.accent,
           backgroundColor: colors.surface,
           color: colors.text,
-          fontFamily: 'system-ui',
+          fontFamily: BROWSER_FONT_FAMILY,
           fontSize: TYPOGRAPHY.body.fontSize * fontScale,
         }}
       />
       {hasSubmitted && !isValid && (
         <FieldError message={t(isDatePicker ? 'common.limits.dueDate' : 'common.invalidTime')} />
+      )}
+      {isDatePicker && (
+        <BrowserMonthGrid selectedDate={isValid ? value : initialValue} onSelect={setValue} />
       )}
       <DialogActions
         confirmLabel={t('common.ok')}
