@@ -2,7 +2,8 @@ import type { GeocodeResult, TextRange } from '@tickover/geocoder';
 
 /** Where the map renderer reads the bundled data. */
 export interface MapResources {
-  tilesUrl: string;
+  worldTilesUrl: string;
+  streetTilesUrl: string;
   /** Has `{fontstack}` and `{range}` placeholders. */
   glyphsUrlTemplate: string;
 }

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { runMain } from '../run-node';
 import { MAP_FILE_NAMES } from './map-files';
 import { listDataFiles, readDataDirectory } from './read-data-directory';
 
@@ -65,7 +66,4 @@ async function main(): Promise<void> {
   writeFileSync(FINGERPRINT_PATH, fingerprint);
 }
 
-main().catch((error: unknown) => {
-  console.error('map:build failed:', error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runMain(main);

@@ -10,6 +10,7 @@ import path from 'node:path';
 import { createGeocoder, detectAddresses, type Geocoder } from '@tickover/geocoder';
 import { getDistanceMeters } from '@tickover/geocoder/builder';
 
+import { runMain } from '../run-node';
 import { buildMap } from './build-map';
 import { listHouses } from './extract-addresses';
 import { MAP_FILE_NAMES } from './map-files';
@@ -86,7 +87,4 @@ async function main(): Promise<void> {
     throw new Error(`a pass rate is below ${MIN_PASS_RATE}, or a non-address was detected`);
 }
 
-main().catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runMain(main);

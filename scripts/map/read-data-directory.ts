@@ -22,10 +22,7 @@ export function readDataDirectory(dataDirectory: string | undefined): LocalData 
   const findFiles = (pattern: RegExp): string[] =>
     filePaths.filter((filePath) => pattern.test(path.basename(filePath)));
   return {
-    extracts: [
-      ...findFiles(/\.osm\.pbf$/).map(exportExtract),
-      ...findFiles(/\.osm\.geojson$/).map(readFeatures),
-    ],
+    extracts: findFiles(/\.osm\.pbf$/).map(exportExtract),
     postcodes: findFiles(/^postcodes.*\.tsv(\.gz)?$/).flatMap(readPostcodes),
     seaFeatures: findFiles(/^sea.*\.geojson(\.gz)?$/).flatMap(readFeatures),
     naturalEarthFeatures: findFiles(/^natural-earth.*\.geojson(\.gz)?$/).flatMap(readFeatures),

@@ -2,19 +2,22 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { unzipSync } from 'fflate';
 
 import glyphsAsset from '@/build/map/glyphs.zip';
-import tilesAsset from '@/build/map/tiles.pmtiles';
+import streetTilesAsset from '@/build/map/streets.pmtiles';
+import worldTilesAsset from '@/build/map/world.pmtiles';
 
 import type { MapResources } from '../map-services';
 import { getAssetUrl, readAsset } from './read-asset';
 
 export async function loadMapResources(): Promise<MapResources> {
   // The tiles are read through file://, because Android's asset:// ignores byte ranges.
-  const [tilesFileUrl, glyphDirectory] = await Promise.all([
-    getAssetUrl(tilesAsset),
+  const [worldFileUrl, streetFileUrl, glyphDirectory] = await Promise.all([
+    getAssetUrl(worldTilesAsset),
+    getAssetUrl(streetTilesAsset),
     extractGlyphs(),
   ]);
   return {
-    tilesUrl: `pmtiles://${tilesFileUrl}`,
+    worldTilesUrl: `pmtiles://${worldFileUrl}`,
+    streetTilesUrl: `pmtiles://${streetFileUrl}`,
     glyphsUrlTemplate: `${glyphDirectory.uri.replace(/\/$/, '')}/{fontstack}-{range}.pbf`,
   };
 }

@@ -37,7 +37,8 @@ export function createFakeMapServices(): FakeMapServices {
     async loadMapResources() {
       if (services.shouldFailResources) throw new Error('injected failure in loadMapResources');
       return {
-        tilesUrl: 'pmtiles://file:///tiles.pmtiles',
+        worldTilesUrl: 'pmtiles://file:///world.pmtiles',
+        streetTilesUrl: 'pmtiles://file:///streets.pmtiles',
         glyphsUrlTemplate: 'file:///glyphs/{fontstack}-{range}.pbf',
       };
     },

@@ -50,7 +50,7 @@ export const STREET_SUFFIXES = createWordSet(`
   ${[...UNAMBIGUOUS_STREET_SUFFIXES].join(' ')}
   dr pl ct cl sq cir gdns grv pde aly plz trl way park hts hill view walk vale gate rise green row
   glade arcade croft reach wharf quay approach cottages circus embankment esplanade promenade
-  meadow meadows pastures courtyard loop pike crossing`);
+  meadow meadows pastures courtyard loop pike crossing uplands`);
 
 /** Are a whole street name. */
 export const ONE_WORD_STREETS = createWordSet('broadway kingsway queensway ridgeway causeway');

@@ -5,7 +5,7 @@ import {
   UNIT_NUMBER_PATTERN,
   UNIT_WORDS,
 } from '../vocabulary';
-import { PROSE_WORDS, QUANTITY_WORDS } from './prose-words';
+import { ENTRANCE_WORDS, PROSE_WORDS, QUANTITY_WORDS } from './prose-words';
 import { continuesPhrase, isAfterComma, isAfterSpace, type Word } from './split-words';
 
 const MAX_SEGMENT_COUNT = 6;
@@ -92,6 +92,7 @@ function skipNames(words: readonly Word[], start: number, allowsLowerCase: boole
     const word = words[index];
     if (index > start && !continuesName(words, index)) break;
     if (NAME_PARTICLES.has(word.folded) && !word.isCapitalized) continue;
+    if (startsPhoneNumber(words, index)) break;
     if (!isPostcode(word) && !isName(words, index, allowsLowerCase)) break;
     end = index + 1;
   }
@@ -108,12 +109,29 @@ function isPostcode(word: Word): boolean {
   return POSTCODE_PATTERN.test(word.folded);
 }
 
+function startsPhoneNumber(words: readonly Word[], index: number): boolean {
+  const next = words.at(index + 1);
+  return (
+    /^0\d+$/.test(words[index].folded) && isAfterSpace(next) && /^\d{3}/.test(next?.folded ?? '')
+  );
+}
+
+/** The "OR" of "Portland, OR" and "portland or 97201", which is otherwise prose. */
+function isStateCode(words: readonly Word[], index: number): boolean {
+  const [previous, word, next] = [words[index - 1], words[index], words.at(index + 1)];
+  if (word.folded.length !== 2 || /\d/.test(word.folded)) return false;
+  return (
+    (word.isUpperCase && !previous.isUpperCase) ||
+    (isAfterSpace(next) && /^\d{5}/.test(next?.folded ?? ''))
+  );
+}
+
 function isName(words: readonly Word[], index: number, allowsLowerCase: boolean): boolean {
   const { folded, isCapitalized } = words[index];
-  // The state in "Portland, OR 97201".
-  const next = words.at(index + 1);
-  if (folded.length === 2 && next && isAfterSpace(next) && /^\d{5}/.test(next.folded)) return true;
+  if (isStateCode(words, index)) return true;
   if (/\d/.test(folded) || PROSE_WORDS.has(folded) || UNIT_WORDS.has(folded)) return false;
   if (isCapitalized) return true;
-  return allowsLowerCase && folded !== 'in' && !QUANTITY_WORDS.has(folded);
+  return (
+    allowsLowerCase && folded !== 'in' && !QUANTITY_WORDS.has(folded) && !ENTRANCE_WORDS.has(folded)
+  );
 }

@@ -8,10 +8,11 @@ import {
   UNAMBIGUOUS_STREET_SUFFIXES,
   UNIT_WORDS,
 } from '../vocabulary';
-import { PROSE_WORDS, QUANTITY_WORDS } from './prose-words';
+import { MODIFIER_SUFFIXES, PROSE_WORDS, QUANTITY_WORDS } from './prose-words';
 import { continuesPhrase, isAfterSpace, type Word } from './split-words';
 
 const MAX_STREET_WORD_COUNT = 7;
+const MAX_LOWER_CASE_NAME_WORD_COUNT = 3;
 
 /**
  * The index after the street name that starts at `words[start]`, or null if none starts there.
@@ -86,12 +87,13 @@ function countSuffixStreetWords(phrase: Word[], isInSentence: boolean): number |
 
 /** "10 Min Drive" is a quantity, but "10 Mile End Road" is an address. */
 function isQuantity(phrase: Word[]): boolean {
-  if (!QUANTITY_WORDS.has(phrase[0].folded)) return false;
-  return (
-    !phrase.some((word) => word.isCapitalized && UNAMBIGUOUS_STREET_SUFFIXES.has(word.canonical)) ||
-    !phrase[0].isCapitalized ||
-    /^(am|pm|mins?|minutes)$/.test(phrase[0].folded)
-  );
+  const [firstWord] = phrase;
+  if (!QUANTITY_WORDS.has(firstWord.folded)) return false;
+  const isTime = /^(am|pm|mins?|minutes)$/.test(firstWord.folded);
+  const isProperName =
+    firstWord.isCapitalized &&
+    phrase.some((word) => word.isCapitalized && UNAMBIGUOUS_STREET_SUFFIXES.has(word.canonical));
+  return isTime || !isProperName;
 }
 
 function isPlausibleName(phrase: Word[], suffixIndex: number, isInSentence: boolean): boolean {
@@ -115,5 +117,7 @@ function isPlausibleName(phrase: Word[], suffixIndex: number, isInSentence: bool
   if (suffix.isCapitalized) return isNameCapitalized;
   if (names.some((name) => name.folded === 'in' || QUANTITY_WORDS.has(name.folded))) return false;
   if (UNAMBIGUOUS_STREET_SUFFIXES.has(suffix.canonical)) return true;
-  return !isInSentence && names.length <= 3;
+  const next = phrase.at(suffixIndex + 1);
+  const isModifier = MODIFIER_SUFFIXES.has(suffix.canonical) && /^\D+$/.test(next?.folded ?? '');
+  return !isInSentence && !isModifier && names.length <= MAX_LOWER_CASE_NAME_WORD_COUNT;
 }

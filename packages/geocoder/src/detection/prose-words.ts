@@ -18,3 +18,11 @@ export const QUANTITY_WORDS = createWordSet(`
   person bed bedroom car cars wheel hole dog more other different way lane x usb hard flash test
   jan feb mar apr jun jul aug sep sept oct nov dec january february september october november
   december`);
+
+/** Street suffixes that, in lower case before another word, more often describe that word. Canonical. */
+export const MODIFIER_SUFFIXES = createWordSet('green sq park view walk gate row rise loop reach');
+
+/** In lower case after a street, these give directions to the door and are not a town. Folded. */
+export const ENTRANCE_WORDS = createWordSet(`
+  back bell buzzer code door downstairs entrance front gate key keys left parking rear right side
+  upstairs`);

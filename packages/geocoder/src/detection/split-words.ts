@@ -5,6 +5,7 @@ export interface Word extends TextRange {
   folded: string;
   canonical: string;
   isCapitalized: boolean;
+  isUpperCase: boolean;
   /** The characters between the previous word, or the start of the text, and this word. */
   gap: string;
 }
@@ -25,6 +26,7 @@ export function splitWords(text: string): Word[] {
       folded,
       canonical: getCanonicalWord(folded),
       isCapitalized: /^(?:[dl]['’])?\p{Lu}/u.test(spelling),
+      isUpperCase: spelling === spelling.toUpperCase(),
       gap: text.slice(words.at(-1)?.end ?? 0, start),
     });
   }

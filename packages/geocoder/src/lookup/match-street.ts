@@ -105,11 +105,10 @@ function chooseCandidate(candidates: Candidate[]): GeocodeResult | null {
   if (!best) return null;
 
   const { street, house, lat, lon } = best;
-  const isAmbiguous = rivals.some((rival) =>
-    house
-      ? getDistanceMeters(rival, best) > SAME_HOUSE_METERS
-      : rival.street.direction !== street.direction ||
-        getDistanceMeters(rival, best) > SAME_STREET_METERS,
+  const maxDistance = house ? SAME_HOUSE_METERS : SAME_STREET_METERS;
+  const isAmbiguous = rivals.some(
+    (rival) =>
+      rival.street.direction !== street.direction || getDistanceMeters(rival, best) > maxDistance,
   );
   if (isAmbiguous) return null;
 
