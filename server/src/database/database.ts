@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import { DatabaseError, Pool, TypeOverrides, types } from 'pg';
 
 import type { Tables } from './tables';
 
@@ -11,8 +11,7 @@ const CONNECTION_TIMEOUT_MS = 5_000;
 /** Releases the account lock of an instance that stopped responding during a push. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-/** SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), and socket errors. */
-const CONNECTION_ERROR_CODE = /^(08|53|57|E[A-Z_]+$)/;
+const SOCKET_ERROR_CODE = /^E(CONN|HOST|NET|NOTFOUND|AI_AGAIN|PIPE|TIMEDOUT)/;
 /** pg gives these errors no code. */
 const CONNECTION_ERROR_MESSAGE = /connection (terminated|error)|timeout exceeded/i;
 
@@ -40,8 +39,8 @@ export function createDatabase(databaseUrl: string): Database {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
-export function isConnectionError(error: { code?: string; message: string }): boolean {
-  return error.code
-    ? CONNECTION_ERROR_CODE.test(error.code)
-    : CONNECTION_ERROR_MESSAGE.test(error.message);
+export function isConnectionError(error: Error & { code?: string }): boolean {
+  // PostgreSQL closes the connection after a FATAL error, such as a shutdown.
+  if (error instanceof DatabaseError) return error.severity === 'FATAL';
+  return SOCKET_ERROR_CODE.test(error.code ?? '') || CONNECTION_ERROR_MESSAGE.test(error.message);
 }
