@@ -2,7 +2,7 @@ export { type Backup, parseBackup, writeBackup } from './backup/backup-file';
 export { planRestore, type RestorePlan } from './backup/plan-restore';
 export { writeTasksCsv } from './export/write-tasks-csv';
 export { escapeHtml, writeTasksHtml } from './export/write-tasks-html';
-export { type DateOrder, FileError, type FileErrorCode, type FileErrorDetails } from './file-error';
+export { type DateOrder, FileError, type FileErrorDetails } from './file-error';
 export {
   assertFileSize,
   decodeFileText,
@@ -25,5 +25,6 @@ export type {
   ImportWarning,
   WarningCode,
 } from './import/import-types';
+export { isSkipCode } from './import/import-types';
 export { parseImportFile } from './import/parse-import-file';
-export { type ImportPlan, type ListLimitName, planImport } from './import/plan-import';
+export { type ImportPlan, planImport } from './import/plan-import';

@@ -19,15 +19,17 @@ export interface ImportOptions {
 }
 
 /** Content that is left out of the import. */
-export type SkipCode =
-  | 'alreadyInList'
-  | 'untitled'
-  | 'deleted'
-  | 'abandoned'
-  | 'seriesEnded'
-  | 'section'
-  | 'notTask'
-  | 'ignoredColumn';
+const SKIP_CODES = [
+  'alreadyInList',
+  'untitled',
+  'deleted',
+  'abandoned',
+  'seriesEnded',
+  'section',
+  'notTask',
+  'ignoredColumn',
+] as const;
+export type SkipCode = (typeof SKIP_CODES)[number];
 
 /** A value that has no field of its own, and is appended to the task's notes. */
 export type NoteCode =
@@ -52,6 +54,10 @@ export type WarningCode =
   | 'subtask'
   | 'descriptionOverflow'
   | 'notesTruncated';
+
+export function isSkipCode(code: WarningCode): code is SkipCode {
+  return SKIP_CODES.some((skipCode) => skipCode === code);
+}
 
 export interface ImportWarning {
   code: WarningCode;
