@@ -24,7 +24,8 @@
         margin: 0 auto;
         padding: 2rem 1.25rem 4rem;
         font:
-          1rem/1.55 system-ui,
+          1rem/1.55 -apple-system,
+          system-ui,
           sans-serif;
       }
       h1 {
