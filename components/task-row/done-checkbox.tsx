@@ -12,12 +12,19 @@ import { useTheme } from '@/hooks/use-theme';
 interface DoneCheckboxProps {
   label: string;
   isChecked: boolean;
+  isDisabled: boolean;
   color: ColorName;
   onPress: () => void;
 }
 
 /** The Done cell of a row: a touch target of the row's full height. */
-export function DoneCheckbox({ label, isChecked, color, onPress }: DoneCheckboxProps): ReactNode {
+export function DoneCheckbox({
+  label,
+  isChecked,
+  isDisabled,
+  color,
+  onPress,
+}: DoneCheckboxProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
@@ -27,6 +34,7 @@ export function DoneCheckbox({ label, isChecked, color, onPress }: DoneCheckboxP
       aria-checked={isChecked}
       isChecked={isChecked}
       useBuiltInState={false}
+      disabled={isDisabled}
       disableText
       size={ROW_SIZE.checkbox}
       fillColor={colors[color]}

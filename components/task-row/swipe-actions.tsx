@@ -1,5 +1,5 @@
 import type { Task } from '@tickover/domain';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -16,6 +16,8 @@ import { createStyleHook } from '@/hooks/use-theme';
 interface SwipeActionsProps {
   task: Task;
   handlers: Record<'onToggleDone' | 'onReschedule', (task: Task) => void>;
+  isSwiping: boolean;
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
@@ -46,9 +48,14 @@ function ActionHints({ isDone }: { isDone: boolean }): ReactNode {
 }
 
 /** A swipe to the right toggles Done; a swipe to the left reschedules. */
-export function SwipeActions({ task, handlers, children }: SwipeActionsProps): ReactNode {
+export function SwipeActions({
+  task,
+  handlers,
+  isSwiping,
+  onSwipingChange,
+  children,
+}: SwipeActionsProps): ReactNode {
   const offset = useSharedValue(0);
-  const [isSwiping, setIsSwiping] = useState(false);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function runAction(distance: number): void {
@@ -60,13 +67,13 @@ export function SwipeActions({ task, handlers, children }: SwipeActionsProps): R
     .withTestId(`swipe-${task.id}`)
     .activeOffsetX([-SWIPE_DISTANCE.activation, SWIPE_DISTANCE.activation])
     .failOffsetY([-SWIPE_DISTANCE.failure, SWIPE_DISTANCE.failure])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => scheduleOnRN(onSwipingChange, true))
     .onUpdate((event) => offset.set(event.translationX))
     .onEnd((event, isCompleted) => {
       if (isCompleted) scheduleOnRN(runAction, event.translationX);
       offset.set(
         withTiming(0, { duration: DURATION_MS.checkbox }, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiping, false);
+          if (isFinished) scheduleOnRN(onSwipingChange, false);
         }),
       );
     });
@@ -75,10 +82,7 @@ export function SwipeActions({ task, handlers, children }: SwipeActionsProps): R
     <View>
       {isSwiping && <ActionHints isDone={task.done} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        {/* A browser sends a click at the end of a drag, unless the row stops being its target. */}
-        <Animated.View style={[animatedStyle, { pointerEvents: isSwiping ? 'box-only' : 'auto' }]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={animatedStyle}>{children}</Animated.View>
       </GestureDetector>
     </View>
   );
