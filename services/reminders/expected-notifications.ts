@@ -1,9 +1,9 @@
 import {
   addCalendarDays,
   type CalendarDate,
+  findFirstIndex,
   getLocalDate,
   type ListSnapshot,
-  MAX_DUE_DATE,
   type Task,
 } from '@tickover/domain';
 import { parseISO } from 'date-fns/parseISO';
@@ -36,7 +36,10 @@ function getFireAt(reminderDate: CalendarDate, reminderTime: string): number {
 }
 
 /** Returns the reminders in firing order. Stops at the first date that no notification covers. */
-function listReminders(snapshot: ListSnapshot, { reminderTime, now }: ReminderOptions): Reminder[] {
+function listReminders(
+  { tasks }: ListSnapshot,
+  { reminderTime, now }: ReminderOptions,
+): Reminder[] {
   const today = getLocalDate(now);
   const firstDate = getFireAt(today, reminderTime) > now ? today : addCalendarDays(today, 1);
   const reminders: Reminder[] = [];
@@ -45,7 +48,9 @@ function listReminders(snapshot: ListSnapshot, { reminderTime, now }: ReminderOp
   // A task due on `firstDate` has missed the day before, so it is reminded on its due date.
   let reminderDate = firstDate;
 
-  for (const task of snapshot.getTasksDueBetween(firstDate, MAX_DUE_DATE)) {
+  const firstIndex = findFirstIndex(tasks, (task) => task.dueDate >= firstDate);
+  for (let index = firstIndex; index < tasks.length; index += 1) {
+    const task = tasks[index];
     if (task.done) continue;
     if (task.dueDate !== dueDate) {
       dueDate = task.dueDate;
