@@ -1,13 +1,14 @@
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
 import { createFakeGeocoder } from '@/dev/fake-geocoder';
 import { buildTask } from '@/test/builders/rows';
 import { setUpTestServer } from '@/test/server/set-up-test-server';
-import { signUpAccount, TEST_PASSWORD } from '@/test/server/test-account';
+import { sendRequest, signUpAccount, TEST_PASSWORD } from '@/test/server/test-account';
 
 const HASH = '0123456789abcdef0123456789abcdef';
 const INDEX_HTML = '<!doctype html><title>Tickover</title>';
@@ -154,4 +155,21 @@ test('docs/openapi.json is the current OpenAPI document', async () => {
   const document = await (await fetchPath('/openapi.json')).json();
 
   expect(document).toEqual(JSON.parse(readFileSync('docs/openapi.json', 'utf8')));
+});
+
+test('closing the app answers the request in progress, then ends its keep-alive connection', async () => {
+  const { token } = await signUpAccount(context.server.url);
+  let closing: Promise<void> | undefined;
+  const instance = await context.server.startInstance({
+    async geocode() {
+      closing = instance.close();
+      while (instance.app.server.listening) await setImmediate();
+      return null;
+    },
+  });
+
+  const response = await sendRequest(instance.url, 'GET /geocode?text=a', { token });
+  await closing;
+
+  expect(response.status).toBe(200);
 });

@@ -5,6 +5,7 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { AppDependencies } from './app-dependencies';
 import { MINUTE_MS } from './durations';
 import { ApiError } from './http/api-error';
+import { registerGracefulShutdown } from './http/graceful-shutdown';
 import { getLoggerOptions } from './http/logger-options';
 import { registerOpenApi } from './http/openapi';
 import { registerSecurityHeaders } from './http/security-headers';
@@ -24,6 +25,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(compileValidator);
@@ -34,6 +36,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     throw new ApiError('not_found', 'No route has this method and path');
   });
 
+  registerGracefulShutdown(app);
   await registerSecurityHeaders(app, dependencies);
   await app.register(compress, {
     encodings: ['br', 'gzip'],

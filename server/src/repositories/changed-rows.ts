@@ -22,7 +22,7 @@ export async function findChangedRows(
 ): Promise<ChangedRow[]> {
   const selectChanges = (table: 'tasks' | 'groups'): unknown => sql`
     select ${sql.lit(table === 'tasks')} as is_task, revision, row_json from ${sql.table(table)}
-    where owner_id = ${ownerId} and revision > ${cursor}
+    where owner_id = ${ownerId} and revision > ${cursor} and revision > 0
     order by revision limit ${MAX_PAGE_ROW_COUNT}`;
 
   const { rows } = await sql<ChangedRow>`

@@ -8,7 +8,7 @@ import type { Tables } from '../database/tables';
 
 export type SyncedRow = TaskRow | GroupRow;
 
-interface RowJson {
+export interface RowJson {
   row_json: string;
 }
 

@@ -2,15 +2,23 @@ import type { Task, TaskRow } from '@tickover/domain';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
-import { parseRows, selectRowJson, serializeRows } from './row-json';
+import { parseRows, type RowJson, selectRowJson, serializeRows } from './row-json';
 
+/**
+ * Looks up each ID separately. With `id = any(...)`, PostgreSQL reads all of an account's tasks when
+ * its statistics say that the account has few.
+ */
 export async function findTaskRows(
   database: Database,
   ownerId: string,
   taskIds: string[],
 ): Promise<TaskRow[]> {
-  const query = selectRowJson(database, 'tasks', ownerId);
-  return parseRows(await query.where(sql<boolean>`id = any(${taskIds})`).execute());
+  const { rows } = await sql<RowJson>`
+    select row_json from unnest(${taskIds}::uuid[]) as task_id, lateral (
+      select row_json from tasks where owner_id = ${ownerId} and id = task_id limit 1
+    ) as task
+  `.execute(database);
+  return parseRows(rows);
 }
 
 export async function findTasksInGroups(

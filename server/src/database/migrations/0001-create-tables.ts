@@ -46,7 +46,8 @@ export async function createTables(database: Kysely<unknown>): Promise<void> {
       row_json text not null,
       primary key (owner_id, id)
     );
-    create index tasks_by_revision on tasks (owner_id, revision);
+    -- Every row satisfies the predicate. It stops the planner from using this index to find an ID.
+    create index tasks_by_revision on tasks (owner_id, revision) where revision > 0;
     create index incomplete_tasks_by_due_date on tasks (owner_id, incomplete_due_date)
       where incomplete_due_date is not null;
 
@@ -59,7 +60,7 @@ export async function createTables(database: Kysely<unknown>): Promise<void> {
       row_json text not null,
       primary key (owner_id, id)
     );
-    create index groups_by_revision on groups (owner_id, revision);
+    create index groups_by_revision on groups (owner_id, revision) where revision > 0;
     create index merged_groups on groups (owner_id) where merged_into is not null;
 
     create table reminder_schedules (
