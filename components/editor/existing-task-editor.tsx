@@ -49,7 +49,7 @@ export function ExistingTaskEditor({
     });
   }
 
-  // The editor closes, because the toast's Undo would leave its date out of date.
+  // The editor closes, because the toast's Undo would leave a stale date in the form.
   function skipTask(): void {
     void session.saveDraft(async (_, savedTaskId) => {
       const savedTask = getStoredTask(savedTaskId);

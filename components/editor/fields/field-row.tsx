@@ -70,7 +70,7 @@ export const fieldStyles = StyleSheet.create({
   },
   /** Aligns content with the label of a row that has an icon. */
   indented: { paddingLeft: ICON_SIZE.md + SPACING.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs + SPACING.xxs },
 });
 
 const styles = StyleSheet.create({

@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   wrappingChips: { flex: 1 },
   scrollView: { flex: 1, marginRight: -SPACING.lg },
-  scrollingChips: { gap: SPACING.sm, paddingRight: SPACING.lg },
+  scrollingChips: { gap: SPACING.xs + SPACING.xxs, paddingRight: SPACING.lg },
 });

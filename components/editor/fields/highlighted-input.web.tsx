@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/layout';
-import { createStyleHook, useTheme } from '@/hooks/use-theme';
+import { BORDER, RADIUS } from '@/constants/layout';
+import { createStyleHook } from '@/hooks/use-theme';
 
 import type { HighlightedInputProps } from './highlighted-input';
 import { HighlightedText } from './highlighted-text';
@@ -24,7 +24,6 @@ export function HighlightedInput({
   ...inputProps
 }: HighlightedInputProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const inputRef = useRef<TextInput & HTMLTextAreaElement>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput);
 
@@ -50,10 +49,11 @@ export function HighlightedInput({
         ref={inputRef}
         multiline
         value={value}
-        style={[style, styles.input, { caretColor: colors.accent } as object]}
+        style={[style, styles.input]}
         onKeyPress={(event) => {
-          const { key, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
-          if (key !== 'Enter' || isComposing) return;
+          const { nativeEvent } = event;
+          const isComposing = nativeEvent instanceof KeyboardEvent && nativeEvent.isComposing;
+          if (nativeEvent.key !== 'Enter' || isComposing) return;
           event.preventDefault();
           onSubmit();
         }}
@@ -69,6 +69,7 @@ const useStyles = createStyleHook((colors) => ({
     inset: 0,
     overflow: 'hidden',
     color: colors.transparent,
+    caretColor: colors.accent,
     // The caret is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,
@@ -77,6 +78,6 @@ const useStyles = createStyleHook((colors) => ({
     color: colors.accentText,
     backgroundColor: colors.accentBackground,
     borderRadius: RADIUS.badge,
-    boxShadow: `0 0 0 ${SPACING.xxs}px ${colors.accentBackground}`,
+    boxShadow: `0 0 0 ${BORDER.thin}px ${colors.accentBackground}`,
   },
 }));

@@ -48,7 +48,7 @@ export function NotesField({ control, onChange }: NotesFieldProps): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  field: { flexGrow: 1, gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  field: { flexGrow: 1, gap: SPACING.xs, paddingTop: SPACING.md },
   input: {
     flexGrow: 1,
     paddingHorizontal: SPACING.md,

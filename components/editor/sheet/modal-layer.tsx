@@ -8,7 +8,10 @@ export interface ModalLayerProps {
   children: ReactNode;
 }
 
-/** Covers the window. Android's back button and VoiceOver's escape gesture call `onDismiss`. */
+/**
+ * Covers the window. Android's back button and VoiceOver's escape gesture call `onDismiss`. It has no
+ * `aria-modal`, which would also hide the toast; the app root hides the screens behind it.
+ */
 export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactNode {
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
@@ -23,7 +26,6 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
   return (
     <View
       role="dialog"
-      aria-modal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}

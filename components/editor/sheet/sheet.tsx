@@ -89,6 +89,8 @@ export function Sheet({
         <BottomSheet
           ref={sheetRef}
           snapPoints={[(height ?? measuredHeight) + SHEET_SIZE.handleArea]}
+          // Otherwise its container hides overflow, and a browser scrolls it to a focused input.
+          detached
           enableDynamicSizing={false}
           enableOverDrag={false}
           enablePanDownToClose
@@ -144,7 +146,6 @@ const useStyles = createStyleHook((colors) => ({
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
+    paddingVertical: SPACING.md,
   },
 }));
