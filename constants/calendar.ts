@@ -3,7 +3,8 @@ export const CALENDAR_SIZE = {
   wideDayCell: 76,
   dayCircle: 26,
   statusDot: 6,
-  stripDay: 48,
+  stripDay: 46,
+  stripGap: 6,
   /** Below this height the day's tasks stop shrinking and the screen scrolls. */
   minDayPanel: 208,
   wideDayPanelWidth: 380,
@@ -14,5 +15,7 @@ export const SWIPE_ACTIVATION_DISTANCE = 16;
 /** The horizontal distance from which a swipe changes the month. */
 export const SWIPE_MIN_DISTANCE = 48;
 
-/** From this window width, divided by the font scale, the longest month fits the title size. */
-export const LARGE_TITLE_MIN_WIDTH = 385;
+/** From this window width, divided by the font scale, the month has the title size. */
+export const LARGE_TITLE_MIN_WIDTH = 350;
+/** The average width of a bold character, as a fraction of the font size. */
+export const TITLE_CHARACTER_WIDTH_RATIO = 0.6;

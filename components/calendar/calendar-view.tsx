@@ -17,7 +17,7 @@ import { CALENDAR_SIZE } from '@/constants/calendar';
 import { SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useScreenSnapshot } from '@/hooks/use-screen-snapshot';
-import { useFilteredGroup, useSetting, useToday } from '@/hooks/use-stores';
+import { useFilteredGroup, useSetting, useStores, useToday } from '@/hooks/use-stores';
 import { useTheme } from '@/hooks/use-theme';
 
 import { DayPanel } from './day-panel';
@@ -27,6 +27,7 @@ import { MonthHeader } from './month-header';
 
 export function CalendarView(): ReactNode {
   const navigation = useAppNavigation();
+  const { editorStore } = useStores();
   const { isWide } = useTheme();
   const snapshot = useScreenSnapshot();
   const today = useToday();
@@ -50,6 +51,10 @@ export function CalendarView(): ReactNode {
   function openDay(date: CalendarDate): void {
     setChosenDate(date);
     navigation.navigate('Day', { date });
+  }
+
+  function addTask(dueDate: CalendarDate): void {
+    editorStore.getState().openEditor({ kind: 'quickAdd', defaults: { dueDate, groupId } });
   }
 
   return (
@@ -81,6 +86,7 @@ export function CalendarView(): ReactNode {
           tasks={selectListTasks(snapshot, query)}
           forecastTasks={listForecastTasks(forecast, selectedDate)}
           onOpenDay={openDay}
+          onAddTask={addTask}
         />
       </View>
     </ScrollView>

@@ -77,7 +77,7 @@ export const DayCell = memo(function DayCell({
             {taskCount}
           </AppText>
         )}
-        {hasForecast && !status && <Icon name="repeat" size="xs" />}
+        {hasForecast && taskCount === 0 && <Icon name="repeat" size="xs" />}
       </View>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LineButton } from '@/components/list/line-button';
 import { TaskRow } from '@/components/task-row/task-row';
 import { useRowHandlers } from '@/components/task-row/use-row-handlers';
 import { AppText } from '@/components/ui/app-text';
@@ -25,6 +26,7 @@ interface DayPanelProps {
   /** The routines that recur on `date`. Their rows follow those of `tasks`. */
   forecastTasks: readonly Task[];
   onOpenDay: (date: CalendarDate) => void;
+  onAddTask: (date: CalendarDate) => void;
 }
 
 export function DayPanel({
@@ -33,6 +35,7 @@ export function DayPanel({
   tasks,
   forecastTasks,
   onOpenDay,
+  onAddTask,
 }: DayPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -75,10 +78,12 @@ export function DayPanel({
             maintainVisibleContentPosition={{ disabled: true }}
             nestedScrollEnabled
             onContentSizeChange={(_width, height) => setContentHeight(height)}
-            ListEmptyComponent={
-              <View style={styles.emptyRow}>
-                <AppText color="secondaryText">{t('calendar.emptyDay')}</AppText>
-              </View>
+            ListFooterComponent={
+              <LineButton
+                icon="add"
+                label={t('list.addLineForDay')}
+                onPress={() => onAddTask(date)}
+              />
             }
             renderItem={({ item: task }) =>
               isForecast(task) ? (
@@ -112,11 +117,4 @@ const useStyles = createStyleHook((colors) => ({
   title: { flex: 1 },
   body: { flexGrow: 1 },
   fill: { ...StyleSheet.absoluteFill },
-  emptyRow: {
-    minHeight: SIZE.row,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    borderBottomWidth: BORDER.thin,
-    borderBottomColor: colors.divider,
-  },
 }));

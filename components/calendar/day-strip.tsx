@@ -66,7 +66,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
   const [viewportWidth, setViewportWidth] = useState(0);
   const dayWidth =
     CALENDAR_SIZE.stripDay * Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
-  const selectedDayEnd = getDayOfMonth(selectedDate) * (dayWidth + SPACING.sm);
+  const selectedDayEnd = getDayOfMonth(selectedDate) * (dayWidth + CALENDAR_SIZE.stripGap);
 
   useEffect(() => {
     if (viewportWidth === 0) return;
@@ -101,7 +101,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
 
 const useStyles = createStyleHook((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
-  days: { gap: SPACING.sm, padding: SPACING.sm },
+  days: { gap: CALENDAR_SIZE.stripGap, padding: SPACING.sm },
   day: {
     minHeight: CALENDAR_SIZE.stripDay,
     alignItems: 'center',

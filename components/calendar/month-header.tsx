@@ -1,16 +1,14 @@
 import { addCalendarMonths, type CalendarDate, isDueDateInRange } from '@tickover/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { LARGE_TITLE_MIN_WIDTH } from '@/constants/calendar';
 import { BORDER, SPACING } from '@/constants/layout';
-import { useFormatters } from '@/hooks/use-formatters';
-import { createStyleHook, useTheme } from '@/hooks/use-theme';
-import { capitalizeFirstLetter } from '@/utils/formatters';
+import { createStyleHook } from '@/hooks/use-theme';
+
+import { MonthTitle } from './month-title';
 
 interface MonthHeaderProps {
   monthStart: CalendarDate;
@@ -25,19 +23,10 @@ export function MonthHeader({
 }: MonthHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
-  const { fontScale } = useTheme();
-  const { width } = useWindowDimensions();
-  const variant = width / fontScale >= LARGE_TITLE_MIN_WIDTH ? 'title' : 'heading';
 
   return (
     <View style={styles.header}>
-      <AppText variant={variant} role="heading" aria-live="polite" isCompact style={styles.title}>
-        {capitalizeFirstLetter(formatDate(monthStart, 'month'))}{' '}
-        <AppText variant={variant} color="accent" isCompact>
-          {monthStart.slice(0, 4)}
-        </AppText>
-      </AppText>
+      <MonthTitle monthStart={monthStart} />
       <Button
         variant="text"
         size="small"
@@ -70,5 +59,4 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: BORDER.medium,
     borderBottomColor: colors.accent,
   },
-  title: { flex: 1 },
 }));

@@ -25,7 +25,7 @@ export function NoteEditor({
   const { colors, isDark } = useTheme();
   const textStyle = useNoteTextStyle();
   const [contentHeight, setContentHeight] = useState(0);
-  // Null until the input reports a selection. From then on the input controls its own selection.
+  // Null until the input's first event. From then on the input controls its own selection.
   const [caretIndex, setCaretIndex] = useState<number | null>(null);
 
   return (
@@ -33,6 +33,7 @@ export function NoteEditor({
       {/* No platform reports the caret's position, so the text before it is measured. */}
       <View aria-hidden style={styles.caretMeasure}>
         <Text
+          testID="text-before-caret"
           allowFontScaling={false}
           textBreakStrategy="simple"
           onLayout={(event) => onCaretMove(event.nativeEvent.layout.height)}
@@ -56,7 +57,10 @@ export function NoteEditor({
         selection={
           caretIndex === null ? { start: initialCaretIndex, end: initialCaretIndex } : undefined
         }
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          setCaretIndex((index) => index ?? initialCaretIndex);
+          onChange(text);
+        }}
         onSelectionChange={(event) => setCaretIndex(event.nativeEvent.selection.end)}
         onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
         style={[textStyle, styles.input, { minHeight: contentHeight }]}
