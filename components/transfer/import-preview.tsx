@@ -48,6 +48,14 @@ export function ImportPreview({
         detail={t(`transfer.formats.${result.format}`)}
       >
         <ImportSummary plan={plan} undatedDate={undatedDate} />
+        <ErrorBanner message={exceededLimit && t(`common.limits.${exceededLimit}`)} />
+        {entries.length > 0 && (
+          <Button
+            label={t('transfer.import.confirm', { count: entries.length })}
+            isDisabled={exceededLimit !== null}
+            onPress={() => onConfirm(entries)}
+          />
+        )}
       </TransferCard>
       {undatedCount > 0 && (
         <Section title={t('transfer.import.undatedTitle', { count: undatedCount })}>
@@ -60,14 +68,6 @@ export function ImportPreview({
         </Section>
       )}
       <WarningSections warnings={plan.warnings} format={result.format} />
-      <ErrorBanner message={exceededLimit && t(`common.limits.${exceededLimit}`)} />
-      {entries.length > 0 && (
-        <Button
-          label={t('transfer.import.confirm', { count: entries.length })}
-          isDisabled={exceededLimit !== null}
-          onPress={() => onConfirm(entries)}
-        />
-      )}
     </>
   );
 }

@@ -25,6 +25,12 @@ export function ImportSummary({ plan, undatedDate }: ImportSummaryProps): ReactN
   const title = isEmpty
     ? t('transfer.import.nothingTitle')
     : t('transfer.import.taskCount', { count: entries.length });
+  const footnotes = [
+    hiddenCount > 0 && t('transfer.import.more', { count: hiddenCount }),
+    !isEmpty &&
+      plan.warnings.length > 0 &&
+      t('transfer.import.warningCount', { count: plan.warnings.length }),
+  ].filter((footnote) => footnote !== false);
   useAnnouncement(title);
 
   return (
@@ -48,11 +54,13 @@ export function ImportSummary({ plan, undatedDate }: ImportSummaryProps): ReactN
           hasDivider={index < entries.length - 1}
         />
       ))}
-      {hiddenCount > 0 && (
-        <AppText variant="caption" color="secondaryText" style={styles.more}>
-          {t('transfer.import.more', { count: hiddenCount })}
-        </AppText>
-      )}
+      <View style={styles.counts}>
+        {footnotes.map((footnote) => (
+          <AppText key={footnote} variant="caption" color="secondaryText" style={styles.footnote}>
+            {footnote}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
@@ -66,5 +74,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   shrink: { flexShrink: 1 },
-  more: { marginTop: SPACING.sm },
+  footnote: { flexShrink: 1, marginTop: SPACING.sm },
 });

@@ -14,7 +14,7 @@ table { width: 100%; border-collapse: collapse; }
 th, td { padding: 10px 8px; border-bottom: 1px solid #E6E8EA; text-align: left; vertical-align: top; }
 th { color: #5F676C; font-size: 11px; letter-spacing: .04em; text-transform: uppercase; }
 th:nth-child(-n+2), td:nth-child(-n+2) { width: 1%; text-align: center; }
-td:nth-child(3) { width: 45%; min-width: 10em; overflow-wrap: anywhere; }
+td:nth-child(3) { width: 38%; min-width: 10em; overflow-wrap: anywhere; }
 td:nth-child(4) { font-weight: 600; white-space: nowrap; }
 td:nth-child(n+4) { font-size: 13px; line-height: 21px; }
 small { display: block; font-size: 12px; font-weight: 400; line-height: 1.4; }

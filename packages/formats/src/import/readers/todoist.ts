@@ -1,6 +1,6 @@
 import type { ImportOptions } from '../import-types';
 import { getCell, getExtraCells, type Table, type TableRow } from '../read-table';
-import { joinNonEmpty, type SourceFile, type SourceRecord } from '../source-record';
+import type { SourceFile, SourceRecord } from '../source-record';
 import { createDateParser, type DateParser } from '../values/date-parser';
 import { hasRepeatPrefix, parseRepeatPhrase } from '../values/repeat-phrase';
 import { normalizeName } from '../values/vocabulary';
@@ -74,7 +74,7 @@ export function readTodoist(table: Table, options: ImportOptions): SourceFile {
       lastTask = readTask(row);
       records.push(lastTask);
     } else if (type === 'note' && lastTask) {
-      lastTask.notes = joinNonEmpty([lastTask.notes, title], '\n\n');
+      lastTask.notes += lastTask.notes && title ? `\n\n${title}` : title;
     } else if (type !== 'meta' && title !== '') {
       const skipCode = type === 'section' ? 'section' : 'notTask';
       records.push({ rowNumber: row.rowNumber, title, skipCode });
