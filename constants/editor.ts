@@ -1,4 +1,8 @@
+import { ICON_SIZE, SPACING } from './layout';
+
 export const SHEET_SIZE = {
+  /** The space under a focused input that is kept visible, for its error. */
+  focusMargin: 32,
   handleArea: 20,
   handleWidth: 36,
   handleHeight: 5,
@@ -15,6 +19,9 @@ export const SHEET_DURATION_MS = 220;
 export const SHEET_DRAG_THRESHOLD = 10;
 
 export const EDITOR_SIZE = {
+  chipGap: 6,
+  /** The width of a row's icon and the gap after it. */
+  labelIndent: ICON_SIZE.md + SPACING.md,
   descriptionMaxHeight: 132,
   notesHeight: 76,
   priorityMinWidth: 220,

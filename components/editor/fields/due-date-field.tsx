@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePickers } from '@/components/pickers/use-pickers';
 import { Chip } from '@/components/ui/chip';
+import { EDITOR_SIZE } from '@/constants/editor';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-stores';
@@ -42,7 +43,8 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps): ReactNod
         value={formatDate(dueDate, 'weekdayDateYear')}
         onPress={() => void pickDueDate()}
       />
-      <View style={[fieldStyles.indented, fieldStyles.chips]}>
+      <View style={fieldStyles.chips}>
+        <View style={styles.indent} />
         {SHORTCUTS.map(({ name, dayCount }) => {
           const date = addCalendarDays(today, dayCount);
           return (
@@ -59,4 +61,8 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  section: { paddingBottom: SPACING.sm },
+  // Gives way on a narrow phone, so that the chips stay on one line.
+  indent: { flexGrow: 1, maxWidth: EDITOR_SIZE.labelIndent - EDITOR_SIZE.chipGap },
+});

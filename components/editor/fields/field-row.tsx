@@ -5,7 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { ICON_SIZE, SIZE, SPACING } from '@/constants/layout';
+import { EDITOR_SIZE } from '@/constants/editor';
+import { SIZE, SPACING } from '@/constants/layout';
 
 interface FieldLabelProps {
   label: string;
@@ -69,8 +70,8 @@ export const fieldStyles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
   },
   /** Aligns content with the label of a row that has an icon. */
-  indented: { paddingLeft: ICON_SIZE.md + SPACING.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs + SPACING.xxs },
+  indented: { paddingLeft: EDITOR_SIZE.labelIndent },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: EDITOR_SIZE.chipGap },
 });
 
 const styles = StyleSheet.create({

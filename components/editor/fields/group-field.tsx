@@ -7,6 +7,7 @@ import { useGroupNameDialog } from '@/components/groups/use-group-name-dialog';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { useDialogs } from '@/components/ui/use-dialogs';
+import { EDITOR_SIZE } from '@/constants/editor';
 import { SPACING } from '@/constants/layout';
 import { useGroups } from '@/hooks/use-stores';
 import { useTheme } from '@/hooks/use-theme';
@@ -121,5 +122,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   wrappingChips: { flex: 1 },
   scrollView: { flex: 1, marginRight: -SPACING.lg },
-  scrollingChips: { gap: SPACING.xs + SPACING.xxs, paddingRight: SPACING.lg },
+  scrollingChips: { gap: EDITOR_SIZE.chipGap, paddingRight: SPACING.lg },
 });

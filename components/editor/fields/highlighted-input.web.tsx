@@ -7,12 +7,9 @@ import { createStyleHook } from '@/hooks/use-theme';
 import type { HighlightedInputProps } from './highlighted-input';
 import { HighlightedText } from './highlighted-text';
 
-/** Gives the copy a line of height when the text is empty. */
-const ZERO_WIDTH_SPACE = '\u200B';
-
 /**
  * A textarea cannot style a part of its text or grow with it. Its text is transparent, and a styled
- * copy behind it sets the height.
+ * copy of its text or placeholder behind it sets the height.
  */
 export function HighlightedInput({
   value,
@@ -37,9 +34,9 @@ export function HighlightedInput({
 
   return (
     <View>
-      <View aria-hidden>
+      <View aria-hidden style={value === '' && styles.invisible}>
         <HighlightedText
-          text={value + ZERO_WIDTH_SPACE}
+          text={value || (inputProps.placeholder ?? '')}
           ranges={ranges}
           style={style}
           highlightStyle={styles.highlight}
@@ -74,6 +71,7 @@ const useStyles = createStyleHook((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  invisible: { opacity: 0 },
   highlight: {
     color: colors.accentText,
     backgroundColor: colors.accentBackground,

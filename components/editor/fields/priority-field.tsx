@@ -38,6 +38,6 @@ export function PriorityField({ priority, onChange }: PriorityFieldProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: SPACING.xxl, rowGap: SPACING.sm, paddingVertical: SPACING.sm },
+  row: { rowGap: SPACING.sm, paddingVertical: SPACING.sm },
   control: { flexGrow: 1, minWidth: EDITOR_SIZE.priorityMinWidth },
 });

@@ -2,7 +2,7 @@ import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorho
 import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, StyleSheet, TextInput, View } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
+import { SHEET_SIZE } from '@/constants/editor';
 
 /** Scrolls the focused input into view when the keyboard changes the height of the viewport. */
 export function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
@@ -15,7 +15,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const bottomAlignedOffset = top + height + SPACING.md - viewportHeight;
+        const bottomAlignedOffset = top + height + SHEET_SIZE.focusMargin - viewportHeight;
         scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(top, bottomAlignedOffset)) });
       },
     );

@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
+import { SHEET_SIZE } from '@/constants/editor';
 
 /** Scrolls the focused input into view when the keyboard changes the height of the viewport. */
 export function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
@@ -13,7 +13,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
     const input = viewport?.querySelector('input:focus, textarea:focus');
     if (!viewport || !input) return;
     const [inputBox, viewportBox] = [input, viewport].map((node) => node.getBoundingClientRect());
-    const hiddenHeight = inputBox.bottom + SPACING.md - viewportBox.bottom;
+    const hiddenHeight = inputBox.bottom + SHEET_SIZE.focusMargin - viewportBox.bottom;
     if (hiddenHeight > 0)
       viewport.scrollTop += Math.min(hiddenHeight, inputBox.top - viewportBox.top);
   }
