@@ -3,8 +3,8 @@ import type { Geocoder, GeocodeResult } from '@tickover/geocoder';
 /** One fixed point for each precision, by the text that finds it. */
 export const FAKE_GEOCODE_RESULTS = {
   '37 Balmoral Road, Newport': {
-    lat: 51.58655,
-    lon: -2.96815,
+    lat: 51.58641,
+    lon: -2.96475,
     precision: 'address',
     label: '37 Balmoral Road, Newport',
   },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { SHADOWS } from '@/constants/colors';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { BORDER, RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/use-theme';
 
 import type { MapCamera } from './map-canvas-props';
@@ -36,6 +36,8 @@ const useStyles = createStyleHook((colors) => ({
     top: SPACING.md,
     right: SPACING.md,
     borderRadius: RADIUS.button,
+    borderWidth: BORDER.thin,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },

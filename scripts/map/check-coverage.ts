@@ -14,8 +14,8 @@ import { runMain } from '../run-node';
 import { buildMap } from './build-map';
 import { listHouses } from './extract-addresses';
 import { MAP_FILE_NAMES } from './map-files';
-import { readDataDirectory, readTsv, type LocalData } from './read-data-directory';
-import { sampleAddresses, type AddressCase } from './sample-addresses';
+import { type LocalData, readDataDirectory, readTsv } from './read-data-directory';
+import { type AddressCase, sampleAddresses } from './sample-addresses';
 
 const MAX_ERROR_METERS = 50;
 const MIN_PASS_RATE = 0.95;

@@ -37,7 +37,7 @@ export function listStreetFeatures(extracts: Feature[][], seaFeatures: Feature[]
     ),
   ];
   return [
-    ...extracts.map(createLand),
+    ...extracts.flatMap(createLand),
     ...seaFeatures.map(({ geometry }): TileFeature => ({ layer: 'water', minZoom: 0, geometry })),
     ...features.flatMap(
       (feature) => (isArea(feature.geometry) ? convertArea(feature) : convertLine(feature)) ?? [],
@@ -56,11 +56,15 @@ function createLabel(
     : [];
 }
 
-/** Covers the world map's coastline, which is too coarse for streets, over the extract's nodes. */
-function createLand(extract: Feature[]): TileFeature {
-  const points = extract.filter(({ geometry }) => geometry.type === 'Point');
+/**
+ * Covers the world map's coastline, which is too coarse for streets. The bounds are those of the
+ * buildings, because an extract also has ferry routes and borders that reach far out to sea.
+ */
+function createLand(extract: Feature[]): TileFeature[] {
+  const buildings = extract.filter((feature) => getTags(feature).building);
+  if (buildings.length === 0) return [];
   const [west, south, east, north] = getBounds(
-    points.flatMap(({ geometry }) => listCoordinates(geometry)),
+    buildings.flatMap(({ geometry }) => listCoordinates(geometry)),
   );
   const ring = [
     [west, south],
@@ -69,7 +73,7 @@ function createLand(extract: Feature[]): TileFeature {
     [west, north],
     [west, south],
   ];
-  return { layer: 'land', minZoom: 0, geometry: { type: 'Polygon', coordinates: [ring] } };
+  return [{ layer: 'land', minZoom: 0, geometry: { type: 'Polygon', coordinates: [ring] } }];
 }
 
 function convertArea(feature: Feature): TileFeature | undefined {

@@ -1,27 +1,32 @@
 import { createFakeGeocoder } from '@/dev/fake-geocoder';
 import type { MapServices } from '@/services/map-services';
 
+type FallibleMethodName = Exclude<keyof MapServices, 'detectPlatformAddresses'>;
+
 export interface FakeMapServices extends MapServices {
   /** The platform detector flags the first occurrence of each. */
-  platformAddresses: string[];
-  bundleLookups: string[];
-  openedLinks: string[];
-  addressesOpenedInMaps: string[];
-  shouldFailIndex: boolean;
-  shouldFailResources: boolean;
-  shouldFailOpening: boolean;
+  readonly platformAddresses: string[];
+  readonly bundleLookups: string[];
+  readonly openedLinks: string[];
+  readonly addressesOpenedInMaps: string[];
+  /** The methods that reject. */
+  readonly failingMapMethods: Set<FallibleMethodName>;
 }
 
 export function createFakeMapServices(): FakeMapServices {
   const geocoder = createFakeGeocoder();
+
+  function assertAvailable(methodName: FallibleMethodName): void {
+    if (services.failingMapMethods.has(methodName))
+      throw new Error(`injected failure in ${methodName}`);
+  }
+
   const services: FakeMapServices = {
     platformAddresses: [],
     bundleLookups: [],
     openedLinks: [],
     addressesOpenedInMaps: [],
-    shouldFailIndex: false,
-    shouldFailResources: false,
-    shouldFailOpening: false,
+    failingMapMethods: new Set(),
     detectPlatformAddresses: async (text) =>
       services.platformAddresses
         .filter((address) => text.includes(address))
@@ -30,12 +35,12 @@ export function createFakeMapServices(): FakeMapServices {
           end: text.indexOf(address) + address.length,
         })),
     async geocodeFromBundle(text) {
-      if (services.shouldFailIndex) throw new Error('injected failure in geocodeFromBundle');
+      assertAvailable('geocodeFromBundle');
       services.bundleLookups.push(text);
       return geocoder.geocode(text);
     },
     async loadMapResources() {
-      if (services.shouldFailResources) throw new Error('injected failure in loadMapResources');
+      assertAvailable('loadMapResources');
       return {
         worldTilesUrl: 'pmtiles://file:///world.pmtiles',
         streetTilesUrl: 'pmtiles://file:///streets.pmtiles',
@@ -43,11 +48,11 @@ export function createFakeMapServices(): FakeMapServices {
       };
     },
     async openLink(url) {
-      if (services.shouldFailOpening) throw new Error('injected failure in openLink');
+      assertAvailable('openLink');
       services.openedLinks.push(url);
     },
     async openInMaps(address) {
-      if (services.shouldFailOpening) throw new Error('injected failure in openInMaps');
+      assertAvailable('openInMaps');
       services.addressesOpenedInMaps.push(address);
     },
   };

@@ -1,4 +1,4 @@
-import { KEY_PREFIXES, type AreaRow } from '../lookup/address-index';
+import { type AreaRow, KEY_PREFIXES } from '../lookup/address-index';
 import { encodeIndexTable } from '../lookup/index-table';
 import { listDeletionVariants } from '../lookup/typos';
 import { appendToList } from './append-to-list';

@@ -1,5 +1,5 @@
 import { DIRECTIONS } from '../vocabulary';
-import { isInsideRegion, type Area, type Street } from './address-index';
+import { type Area, isInsideRegion, type Street } from './address-index';
 import { isUnknownWord, type Term } from './parse-locality';
 import { getDistanceMeters, getTownRadiusMeters, type Position } from './position';
 import { normalizeName } from './tokenize';

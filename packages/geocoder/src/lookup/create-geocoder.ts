@@ -1,10 +1,10 @@
-import { MAX_GEOCODE_TEXT_LENGTH, type Geocoder, type GeocodeResult } from '../geocode-result';
+import { type Geocoder, type GeocodeResult, MAX_GEOCODE_TEXT_LENGTH } from '../geocode-result';
 import { DIRECTIONS, ONE_WORD_STREETS, POSTCODE_PATTERN, STREET_SUFFIXES } from '../vocabulary';
-import { openAddressIndex, type AddressIndex } from './address-index';
+import { type AddressIndex, openAddressIndex } from './address-index';
 import { matchPostcode, matchTown } from './match-area';
 import { matchStreet, type StreetQuery } from './match-street';
 import { parseLocality, takeSegment } from './parse-locality';
-import { tokenize, type Token } from './tokenize';
+import { type Token, tokenize } from './tokenize';
 
 const MAX_TOKEN_COUNT = 32;
 

@@ -1,5 +1,5 @@
 import type { GeocodeResult } from '../geocode-result';
-import { getCountryCode, isInsideRegion, type AddressIndex, type Area } from './address-index';
+import { type AddressIndex, type Area, getCountryCode, isInsideRegion } from './address-index';
 import { isUnknownWord, type Term } from './parse-locality';
 import { getDistanceMeters, getTownRadiusMeters } from './position';
 
