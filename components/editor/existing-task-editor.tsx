@@ -32,17 +32,15 @@ export function ExistingTaskEditor({
   const session = useEditorSession({ task: initialTask });
   const [taskId, setTaskId] = useState(initialTask.id);
   const [isDeleting, setIsDeleting] = useState(false);
-  const snapshot = useSnapshot();
-  const task = snapshot.getTask(taskId);
-  const remainingTasks = orderedTasks.filter(({ id }) => id === taskId || snapshot.getTask(id));
+  const task = useSnapshot().getTask(taskId);
 
   function getStoredTask(id: string): Task | undefined {
     return listStore.getState().snapshot.getTask(id);
   }
 
-  function stepToIndex(index: number): void {
+  function stepToTask(nextTaskId: string): void {
     void session.saveDraft(() => {
-      const nextTask = getStoredTask(remainingTasks[index].id);
+      const nextTask = getStoredTask(nextTaskId);
       if (!nextTask) return;
       setTaskId(nextTask.id);
       session.loadSubject({ task: nextTask });
@@ -72,11 +70,7 @@ export function ExistingTaskEditor({
       onSkip={skipTask}
       header={
         <>
-          <StepBar
-            index={remainingTasks.findIndex(({ id }) => id === taskId)}
-            taskCount={remainingTasks.length}
-            onStep={stepToIndex}
-          />
+          <StepBar taskId={taskId} orderedTasks={orderedTasks} onStep={stepToTask} />
           {!task && !isDeleting && (
             <Banner tone="info" icon="trash-outline" message={t('editor.deletedElsewhere')} />
           )}

@@ -1,3 +1,4 @@
+import type { Task } from '@tickover/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,16 +6,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/layout';
+import { useSnapshot } from '@/hooks/use-stores';
 
 interface StepBarProps {
-  /** Zero-based. */
-  index: number;
-  taskCount: number;
-  onStep: (index: number) => void;
+  taskId: string;
+  orderedTasks: readonly Pick<Task, 'id'>[];
+  onStep: (taskId: string) => void;
 }
 
-export function StepBar({ index, taskCount, onStep }: StepBarProps): ReactNode {
+/** Leaves out the tasks that were deleted after the editor opened. */
+function useStepOrder(orderedTasks: StepBarProps['orderedTasks'], taskId: string): string[] {
+  const snapshot = useSnapshot();
+  return orderedTasks.map(({ id }) => id).filter((id) => id === taskId || snapshot.getTask(id));
+}
+
+export function StepBar({ taskId, orderedTasks, onStep }: StepBarProps): ReactNode {
   const { t } = useTranslation();
+  const taskIds = useStepOrder(orderedTasks, taskId);
+  const index = taskIds.indexOf(taskId);
+
   return (
     <View style={styles.bar}>
       <Button
@@ -24,7 +34,7 @@ export function StepBar({ index, taskCount, onStep }: StepBarProps): ReactNode {
         label={t('editor.previous')}
         isCompact
         isDisabled={index === 0}
-        onPress={() => onStep(index - 1)}
+        onPress={() => onStep(taskIds[index - 1])}
       />
       <AppText
         variant="caption"
@@ -33,7 +43,7 @@ export function StepBar({ index, taskCount, onStep }: StepBarProps): ReactNode {
         isCompact
         style={styles.position}
       >
-        {t('editor.position', { position: index + 1, total: taskCount })}
+        {t('editor.position', { position: index + 1, total: taskIds.length })}
       </AppText>
       <Button
         variant="text"
@@ -41,8 +51,8 @@ export function StepBar({ index, taskCount, onStep }: StepBarProps): ReactNode {
         trailingIcon="chevron-forward"
         label={t('editor.next')}
         isCompact
-        isDisabled={index === taskCount - 1}
-        onPress={() => onStep(index + 1)}
+        isDisabled={index === taskIds.length - 1}
+        onPress={() => onStep(taskIds[index + 1])}
       />
     </View>
   );

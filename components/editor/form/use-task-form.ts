@@ -51,6 +51,11 @@ export function useTaskForm(
     if (inputNames.some((name) => getFieldState(name).invalid)) void trigger();
   }
 
+  function setFields(changes: Partial<DraftFields>): void {
+    const manualFields = [...new Set([...getValues('manualFields'), ...Object.keys(changes)])];
+    updateDraft({ ...changes, manualFields });
+  }
+
   return {
     ...resolveDraft(draft, recognitionOptions),
     control,
@@ -63,10 +68,7 @@ export function useTaskForm(
         dismissedRanges: moveTextRanges(dismissedRanges, description, text),
       });
     },
-    setFields(changes) {
-      const manualFields = [...new Set([...getValues('manualFields'), ...Object.keys(changes)])];
-      updateDraft({ ...changes, manualFields });
-    },
+    setFields,
     dismissPhrase({ start, end }) {
       updateDraft({ dismissedRanges: [...getValues('dismissedRanges'), { start, end }] });
     },
