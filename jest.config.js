@@ -35,7 +35,10 @@ function createPhoneProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+        {
+          caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     resolver: 'react-native-worklets/jest/resolver',
