@@ -123,6 +123,16 @@ describe('a failed cycle', () => {
   });
 });
 
+test('stays offline when a cycle succeeds just after the connection is lost', async () => {
+  const { accountStore, services } = await startSignedInApp();
+  services.apiClient.interceptRequest = () => services.connectivity.setConnected(false);
+
+  await accountStore.getState().syncNow();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(accountStore.getState().sync.isConnected).toBe(false);
+});
+
 test('reports the progress of the first download', async () => {
   const app = await startAccountTestApp();
   const account = createServerAccount(app);

@@ -21,8 +21,8 @@ const CODES_BY_STATUS: Partial<Record<number, ApiErrorCode>> = {
   429: 'rate_limited',
 };
 
-/** An empty or JSON body. The HTML page of a captive portal must not count as success. */
-const acknowledgementSchema = z.union([z.literal(''), z.object({})]);
+/** Any JSON object. The HTML page of a captive portal must not count as success. */
+const acknowledgementSchema = z.object({});
 
 function convertToApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('unavailable');

@@ -25,7 +25,9 @@ export class AccountConnection {
   readonly repository: ListRepository;
   private readonly engine: SyncEngine;
   private stopFunctions: (() => void)[] = [];
-  private isConnected = true;
+  private isSystemConnected = true;
+  /** Overrides a system that reports no connection although requests succeed, as some VPNs do. */
+  private hasReachedServer = false;
   private failure: SyncFailure | null = null;
   private isDeviceProfileDue = true;
 
@@ -76,10 +78,12 @@ export class AccountConnection {
   }
 
   private handleConnectivity(isConnected: boolean): void {
-    if (isConnected === this.isConnected) return;
-    this.isConnected = isConnected;
+    if (isConnected === this.isSystemConnected) return;
+    this.isSystemConnected = isConnected;
+    this.hasReachedServer = false;
     this.reportStatus();
-    if (isConnected) void this.engine.runCycle();
+    // After a disconnection too: a cycle that is still running would report an outdated success.
+    void this.engine.runCycle();
   }
 
   private handleCycleResult(result: CycleResult): void {
@@ -88,7 +92,7 @@ export class AccountConnection {
       return;
     }
     this.failure = result.isSuccess ? null : getSyncFailure(result.error);
-    this.isConnected ||= result.isSuccess;
+    this.hasReachedServer = result.isSuccess;
     this.reportStatus();
 
     if (result.isSuccess && this.isDeviceProfileDue) {
@@ -105,7 +109,7 @@ export class AccountConnection {
     this.options.onChange({
       profile: storedList.profile?.row ?? null,
       sync: {
-        isConnected: this.isConnected,
+        isConnected: this.isSystemConnected || this.hasReachedServer,
         failure: this.failure,
         pendingCount: countPendingRecords(storedList),
         // The shared empty array keeps a selector of `rejections` from rerendering.

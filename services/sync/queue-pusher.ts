@@ -1,4 +1,5 @@
 import {
+  getLatestStamp,
   MAX_PUSH_BYTES,
   mergeGroupRows,
   mergeProfiles,
@@ -76,7 +77,7 @@ export class QueuePusher {
     const { repository } = this.context;
     await repository.write((storedList) => buildClampWrite(storedList, maxStamp));
     const entries = listQueueEntries(repository.storedList).filter(
-      ({ row }) => !this.rejectionsByRow.has(row),
+      ({ row }) => !this.rejectionsByRow.has(row) && getLatestStamp(row) <= maxStamp,
     );
     for (const batch of splitByByteCount(entries, this.maxBatchBytes)) {
       await this.pushBatch(batch, epoch);

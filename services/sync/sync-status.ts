@@ -4,7 +4,7 @@ import type { Rejection } from './queue-pusher';
 export type SyncFailure = 'network' | 'server' | 'storage';
 
 export interface SyncStatus {
-  /** What the system reports. The server may be unreachable all the same. */
+  /** False when the device has no network. With one, the server may still be unreachable. */
   isConnected: boolean;
   /** Why the last cycle failed; null when it succeeded. */
   failure: SyncFailure | null;
