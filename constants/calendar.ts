@@ -1,6 +1,6 @@
 export const CALENDAR_SIZE = {
   dayCell: 46,
-  wideDayCell: 76,
+  wideDayCell: 84,
   dayCircle: 26,
   statusDot: 6,
   stripDay: 46,
@@ -15,7 +15,7 @@ export const SWIPE_ACTIVATION_DISTANCE = 16;
 /** The horizontal distance from which a swipe changes the month. */
 export const SWIPE_MIN_DISTANCE = 48;
 
-/** From this window width, divided by the font scale, the month has the title size. */
-export const LARGE_TITLE_MIN_WIDTH = 350;
+/** From this available width, divided by the font scale, the month has the title size. */
+export const LARGE_TITLE_MIN_WIDTH = 190;
 /** The average width of a bold character, as a fraction of the font size. */
 export const TITLE_CHARACTER_WIDTH_RATIO = 0.6;

@@ -12,7 +12,7 @@ export async function pickDate(fieldName: string | RegExp, date: CalendarDate): 
 
   if (Platform.OS === 'android') {
     jest
-      .spyOn(DateTimePickerAndroid, 'open')
+      .mocked(DateTimePickerAndroid.open)
       .mockImplementationOnce(({ onValueChange }) => onValueChange?.(event, value));
     await pressControl(fieldName);
   } else {

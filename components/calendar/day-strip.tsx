@@ -60,7 +60,7 @@ interface DayStripProps {
 export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const { fontScale, isWide } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -83,7 +83,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
       aria-label={t('calendar.dayStrip')}
       showsHorizontalScrollIndicator={false}
       onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-      style={styles.strip}
+      style={[styles.strip, isWide && styles.wideStrip]}
       contentContainerStyle={styles.days}
     >
       {listMonthDates(selectedDate).map((date) => (
@@ -101,6 +101,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
 
 const useStyles = createStyleHook((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
+  wideStrip: { marginHorizontal: SPACING.sm },
   days: { gap: CALENDAR_SIZE.stripGap, padding: SPACING.sm },
   day: {
     minHeight: CALENDAR_SIZE.stripDay,

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@tickover/domain';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { LARGE_TITLE_MIN_WIDTH, TITLE_CHARACTER_WIDTH_RATIO } from '@/constants/calendar';
@@ -13,10 +13,9 @@ import { capitalizeFirstLetter } from '@/utils/formatters';
 export function MonthTitle({ monthStart }: { monthStart: CalendarDate }): ReactNode {
   const { formatDate } = useFormatters();
   const fontScale = Math.min(useTheme().fontScale, MAX_COMPACT_FONT_SCALE);
-  const windowWidth = useWindowDimensions().width;
   const [availableWidth, setAvailableWidth] = useState(Infinity);
 
-  const variant = windowWidth / fontScale >= LARGE_TITLE_MIN_WIDTH ? 'title' : 'heading';
+  const variant = availableWidth / fontScale >= LARGE_TITLE_MIN_WIDTH ? 'title' : 'heading';
   const characterWidth = TYPOGRAPHY[variant].fontSize * fontScale * TITLE_CHARACTER_WIDTH_RATIO;
   const year = monthStart.slice(0, 4);
   const fullTitle = capitalizeFirstLetter(`${formatDate(monthStart, 'month')} ${year}`);
@@ -33,7 +32,8 @@ export function MonthTitle({ monthStart }: { monthStart: CalendarDate }): ReactN
       aria-live="polite"
       isCompact
       numberOfLines={1}
-      onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
+      // A browser reports a width of 0 while the tab is hidden.
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || availableWidth)}
       style={styles.title}
     >
       {title.replace(year, '')}

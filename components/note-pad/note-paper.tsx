@@ -29,7 +29,8 @@ export function NotePaper({ caretBottom, children }: NotePaperProps): ReactNode 
     const minOffset = caretBottom + lineHeight - viewportHeight;
     const maxOffset = caretBottom - lineHeight;
     const offset = Math.min(Math.max(scrollOffsetRef.current, minOffset), maxOffset);
-    if (offset !== scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: offset });
+    if (offset !== scrollOffsetRef.current)
+      scrollViewRef.current?.scrollTo({ y: offset, animated: false });
   }, [caretBottom, viewportHeight, lineHeight]);
 
   return (
