@@ -12,7 +12,7 @@ import type { ProfileChanges } from '@/services/sync/profile-changes';
 import type { SyncStatus } from '@/services/sync/sync-status';
 
 /** `signedOut` is web storage with no valid session: only the sign-in screens may be shown. */
-export type AccountStatus = 'starting' | 'firstRun' | 'device' | 'signedOut' | 'web';
+type AccountStatus = 'starting' | 'firstRun' | 'device' | 'signedOut' | 'web';
 
 export interface ActiveStorageState {
   status: AccountStatus;

@@ -3,7 +3,7 @@ import type { AccountServices, Connectivity, SecretStore } from '@/services/acco
 import { FakeApiClient } from './fake-api-client';
 import { FakeApiServer } from './fake-api-server';
 
-export class FakeConnectivity implements Connectivity {
+class FakeConnectivity implements Connectivity {
   isConnected = true;
   readonly listeners = new Set<(isConnected: boolean) => void>();
 
@@ -20,7 +20,7 @@ export class FakeConnectivity implements Connectivity {
   }
 }
 
-export class FakeSecretStore implements SecretStore {
+class FakeSecretStore implements SecretStore {
   secret: string | null = null;
 
   async getSecret(): Promise<string | null> {
