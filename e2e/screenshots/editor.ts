@@ -90,6 +90,21 @@ scene('save-failed', async ({ app, page }) => {
   await expect(page.getByRole('dialog').getByText(/^That change wasn’t saved/)).toBeVisible();
 });
 
+scene('deleted-elsewhere', async ({ app, page }) => {
+  await app.openDeviceList({ tasks: [buildTask()] });
+  await pressButton(page, /^Water the plants,/);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await pressButton(otherTab, /^Water the plants,/);
+  await pressButton(otherTab, 'Delete');
+  await otherTab
+    .getByRole('dialog', { name: 'Delete this task?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await page.bringToFront();
+  await expect(page.getByText(/^This task has been deleted/)).toBeVisible();
+});
+
 scene('quick-add-empty', async ({ app, page }) => {
   await app.openDeviceList({ tasks: [buildTask()] });
   await pressButton(page, 'Add a task');

@@ -66,6 +66,18 @@ describe('routine options', () => {
   });
 });
 
+test('a group that has no chip is chosen from "More…"', async () => {
+  const groups = Array.from({ length: 9 }, (_, index) =>
+    buildGroup({ name: `Group ${index + 1}` }),
+  );
+  await renderEditor([buildTask()], groups);
+
+  await pressControl('More…');
+  await pressControl('Group 9');
+
+  expect(screen.getByRole('checkbox', { name: 'Group 9' })).toBeChecked();
+});
+
 describe('quick add', () => {
   const group = buildGroup({ name: 'Bills' });
 
