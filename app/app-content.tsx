@@ -1,23 +1,28 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { EditorHost } from '@/components/editor/editor-host';
 import { DialogProvider } from '@/components/ui/dialog-provider';
 import { InertView } from '@/components/ui/inert-view';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useStores } from '@/hooks/use-stores';
 
+import { deferComponent } from './defer-component';
 import { FailureScreen } from './failure-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import type { Runtime } from './start-runtime';
 import { useSaveErrorToast } from './use-save-error-toast';
 
-function NavigatorBehindEditor(): ReactNode {
+const EditorHost = deferComponent('EditorHost');
+
+function NavigatorAndEditor(): ReactNode {
   const isEditorOpen = useStore(useStores().editorStore, (state) => state.request !== null);
   return (
-    <InertView isInert={isEditorOpen}>
-      <RootNavigator />
-    </InertView>
+    <>
+      <InertView isInert={isEditorOpen}>
+        <RootNavigator />
+      </InertView>
+      {isEditorOpen && <EditorHost />}
+    </>
   );
 }
 
@@ -42,8 +47,7 @@ export function AppContent({ runtime }: { runtime: Runtime }): ReactNode {
   }
   return (
     <DialogProvider>
-      <NavigatorBehindEditor />
-      <EditorHost />
+      <NavigatorAndEditor />
       <ToastHost />
     </DialogProvider>
   );

@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '@/components/theme/theme-provider';
@@ -10,12 +9,13 @@ import { StoresContext } from '@/hooks/use-stores';
 
 import { AppContent } from './app-content';
 import { ErrorBoundary } from './error-boundary';
+import { GestureRoot } from './gesture-root';
 import { LocaleProvider } from './locale-provider';
 import type { Runtime } from './start-runtime';
 
 export function AppRoot({ runtime }: { runtime: Runtime }): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={runtime.services}>
           <StoresContext value={runtime.stores}>
@@ -33,6 +33,6 @@ export function AppRoot({ runtime }: { runtime: Runtime }): ReactNode {
           </StoresContext>
         </ServicesContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -9,14 +9,16 @@ import type { RootStackParams } from '@/hooks/use-app-navigation';
 import { useStores } from '@/hooks/use-stores';
 import { useTheme } from '@/hooks/use-theme';
 
+import { deferComponent } from '../defer-component';
 import { FirstRunScreen } from '../screens/first-run-screen';
-import { MapScreen } from '../screens/map-screen';
-import { NotePadScreen } from '../screens/note-pad-screen';
-import { ResetPasswordScreen } from '../screens/reset-password-screen';
-import { SignInScreen } from '../screens/sign-in-screen';
-import { SignUpScreen } from '../screens/sign-up-screen';
 import { LINKING } from './linking';
 import { TabNavigator } from './tab-navigator';
+
+const MapScreen = deferComponent('MapScreen');
+const NotePadScreen = deferComponent('NotePadScreen');
+const ResetPasswordScreen = deferComponent('ResetPasswordScreen');
+const SignInScreen = deferComponent('SignInScreen');
+const SignUpScreen = deferComponent('SignUpScreen');
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 

@@ -8,11 +8,13 @@ import { SyncBar } from '@/components/account/sync-bar';
 import type { TabParams } from '@/hooks/use-app-navigation';
 import { useTheme } from '@/hooks/use-theme';
 
-import { BulkToolsScreen } from '../screens/bulk-tools-screen';
+import { deferComponent } from '../defer-component';
 import { ListScreen } from '../screens/list-screen';
-import { CalendarNavigator } from './calendar-navigator';
-import { SettingsNavigator } from './settings-navigator';
 import { TAB_DEFINITIONS, TabBar } from './tab-bar';
+
+const BulkToolsScreen = deferComponent('BulkToolsScreen');
+const CalendarNavigator = deferComponent('CalendarNavigator');
+const SettingsNavigator = deferComponent('SettingsNavigator');
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -9,17 +8,17 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { RuledLines } from '@/components/ui/ruled-lines';
-import { SHADOWS } from '@/constants/colors';
 import { PAGE_TURN } from '@/constants/list';
 import { DURATION_MS } from '@/constants/motion';
-import { createStyleHook } from '@/hooks/use-theme';
+
+import { useLeafStyles } from './use-leaf-styles';
 
 /**
  * An empty leaf that turns about the left edge of its parent when `pageIndex` changes. It ignores
  * touches, so the new page under it is usable at once. With reduced motion, Reanimated skips it.
  */
 export function TurningLeaf({ pageIndex }: { pageIndex: number }): ReactNode {
-  const styles = useStyles();
+  const styles = useLeafStyles();
   const previousPageIndex = useRef(pageIndex);
   const progress = useSharedValue(1);
   const isForward = useSharedValue(true);
@@ -53,13 +52,3 @@ export function TurningLeaf({ pageIndex }: { pageIndex: number }): ReactNode {
     </Animated.View>
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  leaf: {
-    ...StyleSheet.absoluteFill,
-    transformOrigin: 'left',
-    pointerEvents: 'none',
-    backgroundColor: colors.surface,
-    boxShadow: SHADOWS.floating,
-  },
-}));

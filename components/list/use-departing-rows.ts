@@ -1,8 +1,8 @@
 import type { Task } from '@tickover/domain';
 import { useEffect, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/constants/motion';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 export interface PageRow {
   task: Task;

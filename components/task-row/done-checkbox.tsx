@@ -1,30 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import type { ColorName } from '@/constants/colors';
 import { BORDER, RADIUS } from '@/constants/layout';
 import { COLUMN_WIDTH, ROW_SIZE } from '@/constants/task-row';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useTheme } from '@/hooks/use-theme';
 
 interface DoneCheckboxProps {
   label: string;
   isChecked: boolean;
-  isDisabled: boolean;
   color: ColorName;
   onPress: () => void;
 }
 
 /** The Done cell of a row: a touch target of the row's full height. */
-export function DoneCheckbox({
-  label,
-  isChecked,
-  isDisabled,
-  color,
-  onPress,
-}: DoneCheckboxProps): ReactNode {
+export function DoneCheckbox({ label, isChecked, color, onPress }: DoneCheckboxProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
@@ -34,7 +27,6 @@ export function DoneCheckbox({
       aria-checked={isChecked}
       isChecked={isChecked}
       useBuiltInState={false}
-      disabled={isDisabled}
       disableText
       size={ROW_SIZE.checkbox}
       fillColor={colors[color]}

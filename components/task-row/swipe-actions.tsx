@@ -2,22 +2,18 @@ import type { Task } from '@tickover/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SPACING } from '@/constants/layout';
-import { DURATION_MS } from '@/constants/motion';
 import { SWIPE_DISTANCE } from '@/constants/task-row';
 import { createStyleHook } from '@/hooks/use-theme';
+
+import { SwipeArea } from './swipe-area';
 
 interface SwipeActionsProps {
   task: Task;
   handlers: Record<'onToggleDone' | 'onReschedule', (task: Task) => void>;
-  isSwiping: boolean;
-  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
@@ -48,43 +44,20 @@ function ActionHints({ isDone }: { isDone: boolean }): ReactNode {
 }
 
 /** A swipe to the right toggles Done; a swipe to the left reschedules. */
-export function SwipeActions({
-  task,
-  handlers,
-  isSwiping,
-  onSwipingChange,
-  children,
-}: SwipeActionsProps): ReactNode {
-  const offset = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-
+export function SwipeActions({ task, handlers, children }: SwipeActionsProps): ReactNode {
   function runAction(distance: number): void {
     if (distance > SWIPE_DISTANCE.action) handlers.onToggleDone(task);
     if (distance < -SWIPE_DISTANCE.action) handlers.onReschedule(task);
   }
 
-  const gesture = Gesture.Pan()
-    .withTestId(`swipe-${task.id}`)
-    .activeOffsetX([-SWIPE_DISTANCE.activation, SWIPE_DISTANCE.activation])
-    .failOffsetY([-SWIPE_DISTANCE.failure, SWIPE_DISTANCE.failure])
-    .onStart(() => scheduleOnRN(onSwipingChange, true))
-    .onUpdate((event) => offset.set(event.translationX))
-    .onEnd((event, isCompleted) => {
-      if (isCompleted) scheduleOnRN(runAction, event.translationX);
-      offset.set(
-        withTiming(0, { duration: DURATION_MS.checkbox }, (isFinished) => {
-          if (isFinished) scheduleOnRN(onSwipingChange, false);
-        }),
-      );
-    });
-
   return (
-    <View>
-      {isSwiping && <ActionHints isDone={task.done} />}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={animatedStyle}>{children}</Animated.View>
-      </GestureDetector>
-    </View>
+    <SwipeArea
+      testID={`swipe-${task.id}`}
+      background={<ActionHints isDone={task.done} />}
+      onSwipe={runAction}
+    >
+      {children}
+    </SwipeArea>
   );
 }
 

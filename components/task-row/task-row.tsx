@@ -1,5 +1,5 @@
 import { getTaskStatus, type Group, hasNotes, type Task } from '@tickover/domain';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
@@ -50,8 +50,6 @@ export const TaskRow = memo(function TaskRow({
   const styles = useStyles();
   const theme = useTheme();
   const formatters = useFormatters();
-  // A browser sends a click at the end of a drag, so the cells are disabled during a swipe.
-  const [isSwiping, setIsSwiping] = useState(false);
   const status = getTaskStatus(task, useToday());
   const layout = getRowLayout({ ...theme, isWide: theme.isWide && canUseWideLayout });
   const { background, foreground } = STATUS_COLORS[status];
@@ -89,18 +87,12 @@ export const TaskRow = memo(function TaskRow({
   }
 
   return (
-    <SwipeActions
-      task={task}
-      handlers={handlers}
-      isSwiping={isSwiping}
-      onSwipingChange={setIsSwiping}
-    >
+    <SwipeActions task={task} handlers={handlers}>
       <View testID="task-row" style={rowStyle}>
         <DoneCheckbox
           label={t('list.row.checkbox', { description })}
           isChecked={task.done}
           color={foreground}
-          isDisabled={isSwiping}
           onPress={() => handlers.onToggleDone(task)}
         />
         <Touchable
@@ -110,7 +102,6 @@ export const TaskRow = memo(function TaskRow({
             ...(handlers.onToggleSelected ? [{ name: 'select', label: t('list.row.select') }] : []),
           ]}
           onAccessibilityAction={runAccessibilityAction}
-          disabled={isSwiping}
           style={styles.body}
           onPress={() => handlers.onOpen(task)}
           onLongPress={() => handlers.onToggleSelected?.(task)}
@@ -119,7 +110,6 @@ export const TaskRow = memo(function TaskRow({
         </Touchable>
         <Touchable
           aria-label={t(noteBadge ? 'list.row.openNotes' : 'list.row.addNotes', { description })}
-          disabled={isSwiping}
           style={styles.edgeCell}
           onPress={() => handlers.onOpenNotes(task)}
         >

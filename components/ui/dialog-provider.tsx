@@ -1,14 +1,13 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/constants/colors';
 import { MAX_WIDTH, RADIUS, SPACING } from '@/constants/layout';
-import { DURATION_MS } from '@/constants/motion';
 import { createStyleHook } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
+import { FadeInView } from './fade-in-view';
 import { KeyboardSafeView } from './keyboard-safe-view';
 
 /** Resolves to the argument of `close`, or to null when the user dismisses the dialog. */
@@ -25,7 +24,6 @@ interface OpenDialog {
 }
 
 const DialogContext = createContext<ShowDialog | null>(null);
-const FADE_IN = FadeIn.duration(DURATION_MS.fade);
 
 let dialogCount = 0;
 
@@ -52,7 +50,7 @@ function DialogModal({ dialog }: { dialog: OpenDialog }): ReactNode {
       aria-label={dialog.title}
       onRequestClose={dialog.dismiss}
     >
-      <Animated.View entering={FADE_IN} style={styles.scrim}>
+      <FadeInView style={styles.scrim}>
         <KeyboardSafeView>
           <View style={[styles.center, { marginTop: insets.top, marginBottom: insets.bottom }]}>
             <Pressable
@@ -75,7 +73,7 @@ function DialogModal({ dialog }: { dialog: OpenDialog }): ReactNode {
             </View>
           </View>
         </KeyboardSafeView>
-      </Animated.View>
+      </FadeInView>
     </Modal>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { SHADOWS } from '@/constants/colors';
 import { RADIUS, SIZE } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useTheme } from '@/hooks/use-theme';
 
 const THUMB_MARGIN = (SIZE.switchHeight - SIZE.switchThumb) / 2;

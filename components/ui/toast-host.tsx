@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,10 +11,9 @@ import { createStyleHook, useTheme } from '@/hooks/use-theme';
 import type { Toast } from '@/stores/toast-store';
 
 import { AppText } from './app-text';
+import { FadeInView } from './fade-in-view';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
-
-const FADE_IN = FadeIn.duration(DURATION_MS.fade);
 
 function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactNode {
   const styles = useStyles();
@@ -27,7 +25,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   }, [toast, onHide]);
 
   return (
-    <Animated.View entering={FADE_IN} style={styles.toast}>
+    <FadeInView style={styles.toast}>
       <AppText variant="control" color="inverseText" style={styles.message}>
         {toast.message}
       </AppText>
@@ -47,7 +45,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
           </Touchable>
         ))}
       </View>
-    </Animated.View>
+    </FadeInView>
   );
 }
 
