@@ -18,6 +18,8 @@ const backupText = writeBackup(
 
 async function openScreen(name: string, options?: RenderOptions): Promise<RenderedApp> {
   const app = await renderApp(options);
+  // Otherwise the first refresh re-renders Settings at an arbitrary point of the test.
+  await act(() => app.stores.reminderStore.getState().refreshNotifications());
   await pressControl('Settings', 'tab');
   await pressControl(name);
   return app;

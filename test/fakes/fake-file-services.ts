@@ -1,6 +1,6 @@
 import type { FileServices, FileTransfer, PickedFile, TextFile } from '@/services/file-services';
 
-export class FakeFileTransfer implements FileTransfer {
+class FakeFileTransfer implements FileTransfer {
   /** The result of each `pickFile` call. Null stands for a cancelled picker. */
   pickedFile: PickedFile | null = null;
   /** When set, `shareFile` rejects with it. */
