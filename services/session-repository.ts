@@ -5,11 +5,15 @@ import type { CoreServices } from './core-services';
 import type { KeyValueStore } from './key-value-store';
 
 const ACCOUNT_KEY = 'account';
+const CACHE_REMOVAL_KEY = 'cacheRemoval';
 
 const accountSchema = z.object({ userId: z.string(), email: z.string() });
 /** The token is stored with its user, so it can never sync another account's list. */
 const secretSchema = z.object({ userId: z.string(), token: z.string() });
 
+const cacheRemovalSchema = z.object({ userId: z.string(), shouldKeepQueue: z.boolean() });
+
+export type CacheRemoval = z.output<typeof cacheRemovalSchema>;
 export type Account = z.output<typeof accountSchema>;
 
 export interface StoredSession {
@@ -56,8 +60,21 @@ export class SessionRepository {
     return this.services.sessionSecretStore.removeSecret();
   }
 
-  async removeSession(): Promise<void> {
+  /** Records `cacheRemoval` in the same write, so that a launch can finish an interrupted one. */
+  async removeSession(cacheRemoval: CacheRemoval): Promise<void> {
+    await this.keyValueStore.setMany({
+      [ACCOUNT_KEY]: JSON.stringify(null),
+      [CACHE_REMOVAL_KEY]: JSON.stringify(cacheRemoval),
+    });
     await this.removeToken();
-    await this.keyValueStore.removeMany([ACCOUNT_KEY]);
+  }
+
+  async loadCacheRemoval(): Promise<CacheRemoval | null> {
+    const entries = await this.keyValueStore.getMany([CACHE_REMOVAL_KEY]);
+    return parseJson(cacheRemovalSchema, entries[CACHE_REMOVAL_KEY]);
+  }
+
+  clearCacheRemoval(): Promise<void> {
+    return this.keyValueStore.removeMany([CACHE_REMOVAL_KEY]);
   }
 }

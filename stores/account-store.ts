@@ -6,6 +6,7 @@ import { ApiError, hasErrorCode } from '@/services/api/api-error';
 import type { CoreServices } from '@/services/core-services';
 import {
   clearAccountCache,
+  finishCacheRemoval,
   openAccountCache,
   storeInitialProfile,
 } from '@/services/sync/account-cache';
@@ -68,10 +69,11 @@ export function createAccountStore(options: AccountStoreOptions): AccountStore {
     }
 
     async function beginSession({ token, profile }: SessionResponse): Promise<void> {
+      await finishCacheRemoval(storage.sessions, services);
       await storage.applyChange(async () => {
         const { account } = await storage.loadSession();
         if (account && account.userId !== profile.userId) {
-          await clearAccountCache(account.userId, { shouldKeepQueue: true }, services);
+          await clearAccountCache({ userId: account.userId, shouldKeepQueue: true }, services);
         }
         await storeInitialProfile(openAccountCache(profile.userId, services), profile);
         await storage.sessions.saveSession(profile, token);
@@ -79,10 +81,12 @@ export function createAccountStore(options: AccountStoreOptions): AccountStore {
       });
     }
 
-    async function endSession(cacheOptions: { shouldKeepQueue: boolean }): Promise<void> {
-      const { account } = getState();
-      await storage.applyChange(() => storage.sessions.removeSession());
-      if (account) await clearAccountCache(account.userId, cacheOptions, services);
+    async function endSession({ shouldKeepQueue }: { shouldKeepQueue: boolean }): Promise<void> {
+      const userId = getState().account?.userId;
+      // Another tab has already signed out.
+      if (!userId) return;
+      await storage.applyChange(() => storage.sessions.removeSession({ userId, shouldKeepQueue }));
+      await finishCacheRemoval(storage.sessions, services);
     }
 
     async function sendAuthorizedRequest<Body>(
@@ -106,6 +110,8 @@ export function createAccountStore(options: AccountStoreOptions): AccountStore {
           await settingsStore.getState().updateSettings({ storageMode: 'web' });
         }
         const stopStorage = await storage.start();
+        // After a failure the record stays, and the next launch or sign-in tries again.
+        finishCacheRemoval(storage.sessions, services).catch(() => undefined);
         const unsubscribe = todayStore.subscribe((state, previousState) => {
           if (state.timeZone !== previousState.timeZone) storage.connection?.sendDeviceProfile();
         });

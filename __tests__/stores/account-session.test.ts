@@ -109,6 +109,20 @@ describe('sign-out', () => {
     expect(app.services.apiClient.server.accountsByToken.size).toBe(0);
   });
 
+  test('finishes an interrupted removal of the cache at the next launch', async () => {
+    const app = await startAppWithQueue();
+    app.accountStore.subscribe(({ status }) => {
+      app.services.storage.shouldFailWrites = status === 'signedOut';
+    });
+    await expect(app.accountStore.getState().signOut()).rejects.toThrow('injected failure');
+    app.stop();
+    app.services.storage.shouldFailWrites = false;
+
+    await startAccountTestApp(app.services);
+
+    expect([...getCache(app).values()].join()).not.toContain('"description":"Synced"');
+  });
+
   test('works offline, and the next sign-in sends the queue and downloads the rest', async () => {
     const app = await startAppWithQueue();
     app.services.connectivity.setConnected(false);
