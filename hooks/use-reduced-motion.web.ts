@@ -2,4 +2,6 @@ export function isMotionReduced(): boolean {
   return window.matchMedia('(prefers-reduced-motion: reduce)').matches;
 }
 
-export const useReducedMotion = isMotionReduced;
+export function useReducedMotion(): boolean {
+  return isMotionReduced();
+}
