@@ -9,6 +9,7 @@ import { EDITOR_SIZE } from '@/constants/editor';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-stores';
+import { useTheme } from '@/hooks/use-theme';
 
 import type { SetDraftFields } from '../form/use-task-form';
 import { fieldStyles, PickerRow } from './field-row';
@@ -28,6 +29,7 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps): ReactNod
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { pickDate } = usePickers();
+  const { isStacked } = useTheme();
   const today = useToday();
 
   async function pickDueDate(): Promise<void> {
@@ -44,7 +46,7 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps): ReactNod
         onPress={() => void pickDueDate()}
       />
       <View style={fieldStyles.chips}>
-        <View style={styles.indent} />
+        {!isStacked && <View style={styles.indent} />}
         {SHORTCUTS.map(({ name, dayCount }) => {
           const date = addCalendarDays(today, dayCount);
           return (

@@ -69,7 +69,7 @@ export function GroupField({ groupId, groupName, onChange }: GroupFieldProps): R
     <>
       <Chip
         icon="add"
-        label={t('editor.group.new')}
+        label={t(groups.length > 0 ? 'editor.group.new' : 'list.groups.new')}
         aria-label={t('list.groups.new')}
         onPress={() => void addGroup()}
       />
