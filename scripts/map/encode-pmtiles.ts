@@ -25,6 +25,9 @@ interface Entry {
 }
 
 const HEADER_LENGTH = 127;
+// A reader starts by requesting this many bytes. Metro's development server announces them all
+// even for a shorter file, so the response would never end.
+const MIN_ARCHIVE_LENGTH = 16_384;
 const LEAF_ENTRY_COUNT = 4096;
 const WORLD_BOUNDS = [-180, -85, 180, 85];
 
@@ -59,7 +62,7 @@ export function encodePmtiles(tiles: Tile[], { minZoom, maxZoom }: ZoomRange): B
   for (const degrees of WORLD_BOUNDS) position = header.writeInt32LE(degrees * 1e7, position);
   const centerZoom = minZoom;
   header.writeUInt8(centerZoom, position);
-  return Buffer.concat([header, ...sections]);
+  return Buffer.concat([header, ...sections], Math.max(sectionOffset, MIN_ARCHIVE_LENGTH));
 }
 
 /** Stores identical tiles, such as those that are all land, once. */

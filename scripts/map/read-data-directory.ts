@@ -63,7 +63,9 @@ function readPostcodes(filePath: string): PostcodeSource[] {
       throw new Error(`${filePath}:${rowIndex + 2} needs country, postcode, lat and lon`);
     }
     const regionCode = getPostcodeRegionCode(row.country, row.admin1_code);
-    return { postcode: row.postcode, town: row.place_name, regionCode, lat, lon };
+    // Canadian rows list their neighbourhoods in brackets.
+    const town = row.place_name.replace(/ \(.*/, '');
+    return { postcode: row.postcode, town, regionCode, lat, lon };
   });
 }
 

@@ -35,6 +35,10 @@ describe('encodePmtiles', () => {
     expect(tile && new Uint8Array(tile.data)).toEqual(Uint8Array.of(x));
   });
 
+  test('pads a small archive to the length that a reader requests first', () => {
+    expect(encodePmtiles([tiles[0]], { minZoom: ZOOM, maxZoom: ZOOM })).toHaveLength(16_384);
+  });
+
   test('has no tile where none was given', async () => {
     expect(await archive.getZxy(ZOOM, 120, 120)).toBeUndefined();
   });
