@@ -30,6 +30,7 @@ export function AppContent({ runtime }: { runtime: Runtime }): ReactNode {
   const { listStore } = useStores();
   const startupStatus = useStore(runtime.startupStore, (state) => state.status);
   const listStatus = useStore(listStore, (state) => state.status);
+  const hasRows = useStore(listStore, (state) => state.snapshot.tasks.length > 0);
   useSaveErrorToast();
 
   function reopenList(): void {
@@ -38,7 +39,7 @@ export function AppContent({ runtime }: { runtime: Runtime }): ReactNode {
   }
 
   // The splash screen stays until the navigator or a failure screen hides it.
-  if (startupStatus === 'starting') return null;
+  if (startupStatus === 'starting' && !hasRows) return null;
   if (startupStatus === 'failed') {
     return <FailureScreen reason="unreadable" onRetry={() => void runtime.loadStoredData()} />;
   }

@@ -25,16 +25,18 @@ export function usePreloadDeferredComponents(): void {
 
 /**
  * Unlike `React.lazy`, the result renders at once when the chunk is preloaded, and the error
- * boundary's retry repeats a failed download.
+ * boundary's retry repeats a failed download. It renders nothing at start-up, while the snapshot holds
+ * only the List's first page.
  */
 export function deferComponent(name: keyof DeferredComponents): ComponentType {
   return function DeferredComponent(): ReactNode {
     const [components, setComponents] = useState(loadedComponents);
     const [loadError, setLoadError] = useState<unknown>();
+    const isStarting = useStore(useStores().accountStore, (state) => state.status === 'starting');
     useEffect(() => void loadComponents().then(setComponents, setLoadError), []);
 
     if (loadError) throw loadError;
     const Component = components?.[name];
-    return Component && <Component />;
+    return Component && !isStarting && <Component />;
   };
 }

@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createI18n, loadLanguage, resolveLanguage } from '@/config/i18n';
 import type { Services } from '@/services/services';
 import { createStores, type Stores } from '@/stores/create-stores';
+import { trackFirstPage } from '@/stores/track-first-page';
 
 /** The part of the app that runs with no UI, as it does for a notification action. */
 export interface Runtime {
@@ -57,6 +58,7 @@ export function startRuntime(services: Services): Runtime {
   const stopFunctions = [
     todayStore.getState().startTracking(),
     reminderStore.getState().start(),
+    trackFirstPage(stores.listStore, settingsStore),
     () => queryClient.clear(),
   ];
 

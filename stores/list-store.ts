@@ -24,7 +24,7 @@ export interface SaveError {
 export interface ListState {
   status: 'closed' | 'loading' | 'ready' | 'unreadable' | 'newerVersion';
   repository: ListRepository | null;
-  /** The stored rows, plus the changes that are still being written. */
+  /** The stored rows, plus the changes being written. While `loading`, at most the first page. */
   snapshot: ListSnapshot;
   unreadableRowCount: number;
   /** A new object for each failed change. The app root reports it to the user. */
@@ -35,7 +35,8 @@ export interface ListState {
   /**
    * The only path for local changes. Shows the result of `buildChange` at once, then stores it
    * atomically. Resolves to that result, or to null after setting `saveError` and returning
-   * `snapshot` to the stored state. `now` includes the server offset.
+   * `snapshot` to the stored state. `now` includes the server offset. While the list is
+   * loading, it waits for all rows first.
    */
   commitChange<Change extends ChangeSet>(
     buildChange: (snapshot: ListSnapshot, now: number) => Change,
@@ -49,6 +50,7 @@ export function createListStore({ clock }: Pick<CoreServices, 'clock'>): ListSto
     // Each open list has its own set, so a write that outlives its list cannot affect the next one.
     let unsavedChanges = new Set<ChangeSet>();
     let unsubscribe: (() => void) | undefined;
+    let loading: Promise<void> | undefined;
 
     function showStoredRows({ storedList }: ListRepository, write: ListWrite | null): void {
       let snapshot = write
@@ -56,6 +58,24 @@ export function createListStore({ clock }: Pick<CoreServices, 'clock'>): ListSto
         : createSnapshot(storedList);
       for (const change of unsavedChanges) snapshot = snapshot.mergeChanges(change);
       set({ snapshot, unreadableRowCount: storedList.unreadableKeys.size });
+    }
+
+    async function loadList(repository: ListRepository): Promise<void> {
+      const isCurrent = (): boolean => get().repository === repository;
+      const firstPage = await repository.loadFirstPage();
+      if (isCurrent()) set({ snapshot: ListSnapshot.EMPTY.applyChanges(firstPage) });
+      try {
+        await repository.load();
+      } catch (error) {
+        const status = error instanceof StorageVersionError ? 'newerVersion' : 'unreadable';
+        if (isCurrent()) set({ status, snapshot: ListSnapshot.EMPTY });
+        return;
+      }
+      if (!isCurrent()) return;
+      unsubscribe?.();
+      unsubscribe = repository.subscribe((write) => showStoredRows(repository, write));
+      showStoredRows(repository, null);
+      set({ status: 'ready' });
     }
 
     async function storeChange(repository: ListRepository, change: ChangeSet): Promise<void> {
@@ -81,21 +101,11 @@ export function createListStore({ clock }: Pick<CoreServices, 'clock'>): ListSto
       unreadableRowCount: 0,
       saveError: null,
 
-      async openList(repository) {
+      openList(repository) {
         get().closeList();
         set({ status: 'loading', repository });
-        try {
-          await repository.load();
-        } catch (error) {
-          if (get().repository !== repository) return;
-          set({ status: error instanceof StorageVersionError ? 'newerVersion' : 'unreadable' });
-          return;
-        }
-        if (get().repository !== repository) return;
-        unsubscribe?.();
-        unsubscribe = repository.subscribe((write) => showStoredRows(repository, write));
-        showStoredRows(repository, null);
-        set({ status: 'ready' });
+        loading = loadList(repository);
+        return loading;
       },
 
       closeList() {
@@ -110,6 +120,7 @@ export function createListStore({ clock }: Pick<CoreServices, 'clock'>): ListSto
       },
 
       async commitChange(buildChange) {
+        if (get().status === 'loading') await loading;
         const { repository, snapshot, status } = get();
         try {
           if (!repository || status !== 'ready') throw new Error(`list status is ${status}`);

@@ -40,14 +40,14 @@ export function RootNavigator(): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {status === 'firstRun' && <Stack.Screen name="FirstRun" component={FirstRunScreen} />}
-        {(status === 'device' || status === 'web') && (
+        {status !== 'firstRun' && status !== 'signedOut' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="NotePad" component={NotePadScreen} />
             <Stack.Screen name="Map" component={MapScreen} />
           </>
         )}
-        {status !== 'web' && (
+        {status !== 'web' && status !== 'starting' && (
           // The key closes these screens when the user leaves them by choosing device storage.
           <Stack.Group navigationKey={status}>
             <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -12,17 +12,18 @@ const SEPARATOR = ' · ';
 export function DueSummary({
   overdueCount,
   dueTodayCount,
+  isLoading,
   onPress,
-}: DueCounts & { onPress: () => void }): ReactNode {
+}: DueCounts & { isLoading: boolean; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const overdueText = overdueCount > 0 && t('list.header.overdue', { count: overdueCount });
   const dueTodayText = dueTodayCount > 0 && t('list.header.dueToday', { count: dueTodayCount });
   const summary = [overdueText, dueTodayText].filter(Boolean).join(', ');
 
-  if (!summary) {
+  if (isLoading || !summary) {
     return (
       <AppText variant="caption" color="secondaryText">
-        {t('list.header.nothingDue')}
+        {t(isLoading ? 'list.header.loading' : 'list.header.nothingDue')}
       </AppText>
     );
   }

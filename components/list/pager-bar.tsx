@@ -9,7 +9,8 @@ import { SIZE, SPACING } from '@/constants/layout';
 
 interface PagerBarProps {
   pageIndex: number;
-  pageCount: number;
+  /** Null while it is unknown. */
+  pageCount: number | null;
   onChangePage: (pageIndex: number) => void;
   /** Without it there is no Add button. */
   onAdd?: () => void;
@@ -27,12 +28,12 @@ export function PagerBar({ pageIndex, pageCount, onChangePage, onAdd }: PagerBar
           onPress={() => onChangePage(pageIndex - 1)}
         />
         <AppText variant="control" isCompact aria-live="polite" style={styles.position}>
-          {t('list.pager.position', { page: pageIndex + 1, pageCount })}
+          {pageCount && t('list.pager.position', { page: pageIndex + 1, pageCount })}
         </AppText>
         <IconButton
           icon="chevron-forward"
           label={t('list.pager.next')}
-          isDisabled={pageIndex === pageCount - 1}
+          isDisabled={pageIndex + 1 >= (pageCount ?? 0)}
           onPress={() => onChangePage(pageIndex + 1)}
         />
       </View>

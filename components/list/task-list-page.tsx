@@ -2,6 +2,7 @@ import { type CalendarDate, countDueTasks, PAGE_SIZE, selectListTasks } from '@t
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useRowHandlers } from '@/components/task-row/use-row-handlers';
 import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
@@ -32,7 +33,9 @@ import { useSelection } from './use-selection';
 /** The paged list of all tasks, or with `date` of that day's tasks. */
 export function TaskListPage({ date }: { date: CalendarDate | null }): ReactNode {
   const { t } = useTranslation();
-  const { editorStore } = useStores();
+  const { editorStore, listStore } = useStores();
+  // Counts of a partly loaded list would be wrong.
+  const isLoading = useStore(listStore, (state) => state.status === 'loading');
   const today = useToday();
   const snapshot = useScreenSnapshot();
   const isHeaderFixed = useWindowDimensions().height >= FIXED_HEADER_MIN_HEIGHT;
@@ -71,7 +74,7 @@ export function TaskListPage({ date }: { date: CalendarDate | null }): ReactNode
     <>
       <PageHeader date={date ?? today}>
         {date === null ? (
-          <DueSummary {...dueCounts} onPress={goToFirstIncompleteTask} />
+          <DueSummary {...dueCounts} isLoading={isLoading} onPress={goToFirstIncompleteTask} />
         ) : (
           <DaySummary taskCount={tasks.length} group={snapshot.getGroup(groupId)} />
         )}
@@ -108,7 +111,7 @@ export function TaskListPage({ date }: { date: CalendarDate | null }): ReactNode
     <>
       {!isHeaderFixed && controls}
       <UnreadableRowsBanner />
-      {date === null && !isSearching && dueCounts.overdueCount > 0 && (
+      {date === null && !isSearching && !isLoading && dueCounts.overdueCount > 0 && (
         <MoveOverdueButton overdueCount={dueCounts.overdueCount} groupId={groupId} />
       )}
     </>
@@ -145,7 +148,7 @@ export function TaskListPage({ date }: { date: CalendarDate | null }): ReactNode
       {(hasTasks || !isEmpty) && (
         <PagerBar
           pageIndex={pageIndex}
-          pageCount={pageCount}
+          pageCount={isLoading ? null : pageCount}
           onChangePage={goToPage}
           onAdd={selectedTasks ? undefined : () => openNewTask('new')}
         />

@@ -1,5 +1,8 @@
+import type { ChangeSet } from '@tickover/domain';
+
 import type { CoreServices } from '../core-services';
 import type { KeyValueStore } from '../key-value-store';
+import { type FirstPage, readFirstPage, writeFirstPage } from './first-page';
 import {
   applyWrite,
   createEmptyStoredList,
@@ -54,6 +57,16 @@ export class ListRepository {
     return this.services.tabCoordinator.runExclusive(this.name, async () => {
       await this.readNewWrites();
     });
+  }
+
+  /** Never rejects: without the first page, the list appears when `load` ends. */
+  loadFirstPage(): Promise<ChangeSet> {
+    return readFirstPage(this.keyValueStore).catch(() => ({}));
+  }
+
+  /** Never rejects, because it stores no user data. */
+  saveFirstPage(page: FirstPage): Promise<void> {
+    return writeFirstPage(this.keyValueStore, page).catch(() => undefined);
   }
 
   /**

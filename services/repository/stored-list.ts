@@ -67,6 +67,14 @@ const taskRecordSchema = z.object({ row: taskRowSchema, isPending: z.boolean() }
 const groupRecordSchema = z.object({ row: groupRowSchema, isPending: z.boolean() });
 const profileRecordSchema = z.object({ row: profileSchema, isPending: z.boolean() });
 
+export function getTaskKey(row: TaskRow): string {
+  return TASK_KEY_PREFIX + row.id;
+}
+
+export function getGroupKey(row: GroupRow): string {
+  return GROUP_KEY_PREFIX + row.id;
+}
+
 export function createEmptyStoredList(): StoredList {
   return {
     tasks: new Map(),
@@ -106,8 +114,8 @@ export function countPendingRecords({ pendingTasks, pendingGroups, profile }: St
 export function listSyncedKeys({ tasks, groups, profile }: StoredList): string[] {
   const isSynced = (record: StoredRecord<unknown>): boolean => !record.isPending;
   return [
-    ...[...tasks.values()].filter(isSynced).map(({ row }) => TASK_KEY_PREFIX + row.id),
-    ...[...groups.values()].filter(isSynced).map(({ row }) => GROUP_KEY_PREFIX + row.id),
+    ...[...tasks.values()].filter(isSynced).map(({ row }) => getTaskKey(row)),
+    ...[...groups.values()].filter(isSynced).map(({ row }) => getGroupKey(row)),
     ...(profile && isSynced(profile) ? [PROFILE_KEY] : []),
   ];
 }
@@ -115,10 +123,10 @@ export function listSyncedKeys({ tasks, groups, profile }: StoredList): string[]
 export function encodeWrite(write: ListWrite): Record<string, string> {
   const entries: Record<string, string> = {};
   for (const record of write.tasks ?? []) {
-    entries[TASK_KEY_PREFIX + record.row.id] = JSON.stringify(record);
+    entries[getTaskKey(record.row)] = JSON.stringify(record);
   }
   for (const record of write.groups ?? []) {
-    entries[GROUP_KEY_PREFIX + record.row.id] = JSON.stringify(record);
+    entries[getGroupKey(record.row)] = JSON.stringify(record);
   }
   if (write.profile) entries[PROFILE_KEY] = JSON.stringify(write.profile);
   if (write.syncState) entries[SYNC_STATE_KEY] = JSON.stringify(write.syncState);
