@@ -52,7 +52,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With an empty cache, the first screen test also compiles the modules that load lazily.
+  testTimeout: 60_000,
   projects: [
     createNodeProject('packages', ['<rootDir>/__tests__/packages/**/*.test.ts']),
     createNodeProject('server', ['<rootDir>/__tests__/server/**/*.test.ts']),

@@ -1,15 +1,11 @@
 import {
   addCalendarMonths,
   type CalendarDate,
-  forecastMonth,
   isDueDateInRange,
-  listForecastTasks,
-  selectListTasks,
   selectRoutines,
   setDayOfMonth,
-  summarizeMonth,
 } from '@tickover/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PaperPage } from '@/components/ui/paper-page';
@@ -17,31 +13,32 @@ import { CALENDAR_SIZE } from '@/constants/calendar';
 import { SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useScreenSnapshot } from '@/hooks/use-screen-snapshot';
-import { useFilteredGroup, useSetting, useStores, useToday } from '@/hooks/use-stores';
+import { useFilteredGroup, useSetting, useToday } from '@/hooks/use-stores';
 import { useTheme } from '@/hooks/use-theme';
 
 import { DayPanel } from './day-panel';
 import { DayStrip } from './day-strip';
 import { MonthGrid } from './month-grid';
 import { MonthHeader } from './month-header';
+import { useCalendarDays } from './use-calendar-days';
 
 export function CalendarView(): ReactNode {
   const navigation = useAppNavigation();
-  const { editorStore } = useStores();
   const { isWide } = useTheme();
   const snapshot = useScreenSnapshot();
   const today = useToday();
   const hideDone = useSetting('hideDone');
-  const sortKey = useSetting('sortKey');
   const groupId = useFilteredGroup()?.id ?? null;
   // Null follows the current date across midnight.
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const selectedDate = chosenDate ?? today;
   const monthStart = setDayOfMonth(selectedDate, 1);
+  // The grid paints first. The strip and the day's tasks follow in a render that can be interrupted.
+  const deferredDate = useDeferredValue<CalendarDate | null>(selectedDate, null);
 
-  const days = summarizeMonth(snapshot, monthStart, { hideDone, groupId });
-  const forecast = forecastMonth(selectRoutines(snapshot, groupId), monthStart);
-  const query = { hideDone, groupId, sortKey, dueDate: selectedDate, searchText: '' };
+  const filter = { hideDone, groupId };
+  const routines = selectRoutines(snapshot, groupId);
+  const days = useCalendarDays({ snapshot, filter, routines, monthStart });
 
   function changeMonth(monthCount: number): void {
     const date = addCalendarMonths(monthStart, monthCount);
@@ -51,10 +48,6 @@ export function CalendarView(): ReactNode {
   function openDay(date: CalendarDate): void {
     setChosenDate(date);
     navigation.navigate('Day', { date });
-  }
-
-  function addTask(dueDate: CalendarDate): void {
-    editorStore.getState().openEditor({ kind: 'quickAdd', defaults: { dueDate, groupId } });
   }
 
   return (
@@ -71,23 +64,23 @@ export function CalendarView(): ReactNode {
           />
           <MonthGrid
             days={days}
-            forecast={forecast}
             selectedDate={selectedDate}
             onOpenDay={openDay}
             onChangeMonth={changeMonth}
           />
         </PaperPage>
-        <DayStrip selectedDate={selectedDate} onSelect={setChosenDate} />
+        {deferredDate && <DayStrip selectedDate={deferredDate} onSelect={setChosenDate} />}
       </View>
       <View style={isWide ? styles.wideDayColumn : styles.dayColumn}>
-        <DayPanel
-          date={selectedDate}
-          snapshot={snapshot}
-          tasks={selectListTasks(snapshot, query)}
-          forecastTasks={listForecastTasks(forecast, selectedDate)}
-          onOpenDay={openDay}
-          onAddTask={addTask}
-        />
+        {deferredDate && (
+          <DayPanel
+            date={deferredDate}
+            snapshot={snapshot}
+            filter={filter}
+            routines={routines}
+            onOpenDay={openDay}
+          />
+        )}
       </View>
     </ScrollView>
   );

@@ -1,6 +1,5 @@
-import { type CalendarDate, type DaySummary, getDayOfMonth } from '@tickover/domain';
+import { type CalendarDate, getDayOfMonth } from '@tickover/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -9,43 +8,32 @@ import { Touchable } from '@/components/ui/touchable';
 import { CALENDAR_SIZE } from '@/constants/calendar';
 import { BORDER, RADIUS, SPACING } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useToday } from '@/hooks/use-stores';
 import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
-interface DayCellProps extends DaySummary {
-  hasForecast: boolean;
+import type { CalendarDay } from './use-calendar-days';
+
+interface DayCellProps extends CalendarDay {
   isSelected: boolean;
   onPress: (date: CalendarDate) => void;
 }
 
 export const DayCell = memo(function DayCell({
   date,
+  label,
   taskCount,
-  incompleteCount,
+  status,
   hasForecast,
+  isToday,
   isSelected,
   onPress,
 }: DayCellProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale, isWide } = useTheme();
-  const { formatDate } = useFormatters();
-  const today = useToday();
-  const isToday = date === today;
-  const status = incompleteCount > 0 && date <= today && (isToday ? 'dueToday' : 'overdue');
   const circleSize = CALENDAR_SIZE.dayCircle * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
-  const labelParts = [
-    formatDate(date, 'longWeekdayDateYear'),
-    isToday && t('calendar.day.today'),
-    taskCount > 0 && t('common.taskCount', { count: taskCount }),
-    status && t(`calendar.day.${status}`),
-    hasForecast && t('calendar.day.forecast'),
-  ];
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={label}
       onPress={() => onPress(date)}
       style={[styles.cell, isWide && styles.wideCell]}
     >

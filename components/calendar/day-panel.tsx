@@ -1,5 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import type { CalendarDate, ListSnapshot, Task } from '@tickover/domain';
+import {
+  type CalendarDate,
+  forecastMonth,
+  listForecastTasks,
+  type ListSnapshot,
+  selectListTasks,
+  type Task,
+  type TaskFilter,
+} from '@tickover/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +22,7 @@ import { RuledLines } from '@/components/ui/ruled-lines';
 import { CALENDAR_SIZE } from '@/constants/calendar';
 import { BORDER, SIZE, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useSetting, useStores } from '@/hooks/use-stores';
 import { createStyleHook, useTheme } from '@/hooks/use-theme';
 import { capitalizeFirstLetter } from '@/utils/formatters';
 
@@ -22,29 +31,37 @@ import { ForecastRow } from './forecast-row';
 interface DayPanelProps {
   date: CalendarDate;
   snapshot: ListSnapshot;
-  tasks: readonly Task[];
-  /** The routines that recur on `date`. Their rows follow those of `tasks`. */
-  forecastTasks: readonly Task[];
+  filter: TaskFilter;
+  /** Those that recur on `date` are listed after the stored tasks. */
+  routines: readonly Task[];
   onOpenDay: (date: CalendarDate) => void;
-  onAddTask: (date: CalendarDate) => void;
 }
 
 export function DayPanel({
   date,
   snapshot,
-  tasks,
-  forecastTasks,
+  filter,
+  routines,
   onOpenDay,
-  onAddTask,
 }: DayPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useTheme();
   const { formatDate } = useFormatters();
-  const rowTasks = [...tasks, ...forecastTasks];
+  const { editorStore } = useStores();
+  const sortKey = useSetting('sortKey');
+  const rowTasks = [
+    ...selectListTasks(snapshot, { ...filter, sortKey, dueDate: date, searchText: '' }),
+    ...listForecastTasks(forecastMonth(routines, date), date),
+  ];
   const handlers = useRowHandlers(rowTasks);
   const [contentHeight, setContentHeight] = useState<number | null>(null);
   const isForecast = (task: Task): boolean => task.dueDate !== date;
+
+  function addTask(): void {
+    const defaults = { dueDate: date, groupId: filter.groupId };
+    editorStore.getState().openEditor({ kind: 'quickAdd', defaults });
+  }
 
   return (
     <PaperPage style={[styles.page, { minHeight: CALENDAR_SIZE.minDayPanel * fontScale }]}>
@@ -79,11 +96,7 @@ export function DayPanel({
             nestedScrollEnabled
             onContentSizeChange={(_width, height) => setContentHeight(height)}
             ListFooterComponent={
-              <LineButton
-                icon="add"
-                label={t('list.addLineForDay')}
-                onPress={() => onAddTask(date)}
-              />
+              <LineButton icon="add" label={t('list.addLineForDay')} onPress={addTask} />
             }
             renderItem={({ item: task }) =>
               isForecast(task) ? (

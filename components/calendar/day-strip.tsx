@@ -1,4 +1,4 @@
-import { type CalendarDate, getDayOfMonth, listMonthDates } from '@tickover/domain';
+import { type CalendarDate, getDayOfMonth, listMonthDates, setDayOfMonth } from '@tickover/domain';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -62,18 +62,19 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
   const styles = useStyles();
   const { fontScale, isWide } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
+  const scrolledMonthRef = useRef<CalendarDate | null>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const dayWidth =
     CALENDAR_SIZE.stripDay * Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
+  const monthStart = setDayOfMonth(selectedDate, 1);
   const selectedDayEnd = getDayOfMonth(selectedDate) * (dayWidth + CALENDAR_SIZE.stripGap);
 
   useEffect(() => {
     if (viewportWidth === 0) return;
     const x = Math.max(0, selectedDayEnd - (dayWidth + viewportWidth) / 2);
-    scrollViewRef.current?.scrollTo({ x, animated: hasScrolledRef.current });
-    hasScrolledRef.current = true;
-  }, [selectedDayEnd, dayWidth, viewportWidth]);
+    scrollViewRef.current?.scrollTo({ x, animated: scrolledMonthRef.current === monthStart });
+    scrolledMonthRef.current = monthStart;
+  }, [monthStart, selectedDayEnd, dayWidth, viewportWidth]);
 
   return (
     <ScrollView
@@ -86,7 +87,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
       style={[styles.strip, isWide && styles.wideStrip]}
       contentContainerStyle={styles.days}
     >
-      {listMonthDates(selectedDate).map((date) => (
+      {listMonthDates(monthStart).map((date) => (
         <StripDay
           key={getDayOfMonth(date)}
           date={date}

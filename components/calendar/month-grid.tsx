@@ -1,11 +1,4 @@
-import {
-  type CalendarDate,
-  DAYS_PER_WEEK,
-  type DaySummary,
-  type Forecast,
-  getWeekday,
-  hasForecastOn,
-} from '@tickover/domain';
+import { type CalendarDate, DAYS_PER_WEEK, getWeekday } from '@tickover/domain';
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
@@ -20,11 +13,11 @@ import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 
 import { DayCell } from './day-cell';
+import type { CalendarDay } from './use-calendar-days';
 
 interface MonthGridProps {
   /** Every day of the month, in order. */
-  days: DaySummary[];
-  forecast: Forecast;
+  days: CalendarDay[];
   selectedDate: CalendarDate;
   onOpenDay: (date: CalendarDate) => void;
   onChangeMonth: (monthCount: number) => void;
@@ -38,12 +31,7 @@ function GridDay({ date }: { date?: DateData }): ReactNode {
   if (!month || !date) return null;
   const day = month.days[date.day - 1];
   return (
-    <DayCell
-      {...day}
-      hasForecast={hasForecastOn(month.forecast, day.date)}
-      isSelected={day.date === month.selectedDate}
-      onPress={month.onOpenDay}
-    />
+    <DayCell {...day} isSelected={day.date === month.selectedDate} onPress={month.onOpenDay} />
   );
 }
 

@@ -4,8 +4,8 @@ import {
   MAX_DUE_DATE,
   MIN_DUE_DATE,
   normalizeRecurrenceRule,
-  RECURRENCES,
   type RecurrenceRule,
+  RECURRENCES,
   type Task,
 } from '@tickover/domain';
 import fc from 'fast-check';

@@ -1,6 +1,6 @@
 import {
-  type Completion,
   completeTask,
+  type Completion,
   createTombstone,
   editGroup,
   editTask,
