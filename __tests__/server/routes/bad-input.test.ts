@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { MAX_PUSH_BYTES } from '@tickover/domain';
 import fc from 'fast-check';
 
+import { MAX_PUSH_VALUE_COUNT } from '@/server/src/sync/parse-push-body';
 import { buildGroup, buildTask, buildTasks } from '@/test/builders/rows';
 import { setUpTestServer } from '@/test/server/set-up-test-server';
 import {
@@ -162,6 +163,24 @@ describe('the request body', () => {
       status: 413,
       body: { code: 'payload_too_large', message: 'body: must not exceed 50331648 bytes' },
     });
+  });
+
+  test.each([
+    [MAX_PUSH_VALUE_COUNT, 200],
+    [MAX_PUSH_VALUE_COUNT + 1, 413],
+  ])('of a push with %i JSON values gets %i', async (valueCount, status) => {
+    const body = { unknownField: Array(valueCount - 2).fill(0) };
+
+    expect((await sendPush({ body })).status).toBe(status);
+  });
+
+  test.each<[string, RequestOptions]>([
+    ['missing', {}],
+    ['plain text', { rawBody: '{}', headers: { 'content-type': 'text/plain' } }],
+  ])('of a push gets a 400 when it is %s', async (_name, options) => {
+    const response = await sendPush(options);
+
+    expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
   });
 
   test('of a push is not read before authentication', async () => {

@@ -2,6 +2,7 @@ export * from './api-contract';
 export * from './bulk-operations';
 export * from './calendar-date';
 export * from './completion';
+export * from './count-json-values';
 export * from './field-schemas';
 export * from './forecast';
 export * from './group-changes';

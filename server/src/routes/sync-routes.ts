@@ -8,14 +8,36 @@ import {
   pushResponseSchema,
 } from '@tickover/domain';
 import type { FastifyInstance } from 'fastify';
+import createLimit from 'p-limit';
+import { z } from 'zod';
 
 import type { AppDependencies } from '../app-dependencies';
 import { ApiError } from '../http/api-error';
 import { BEARER_SECURITY, describeResponses } from '../http/openapi';
 import { compileValidator } from '../http/validation';
+import type { Session } from '../repositories/sessions';
+import { parsePushBody } from '../sync/parse-push-body';
 import { pullChanges } from '../sync/pull-changes';
 import { pushChanges } from '../sync/push-changes';
-import { type PushEnvelope, pushEnvelopeSchema, validatePush } from '../sync/validate-push';
+import { validatePush } from '../sync/validate-push';
+
+/** Larger pushes take turns, because a parsed push needs several times its size on the heap. */
+const LARGE_PUSH_BYTES = 8 * 1024 * 1024;
+
+const unparsedBodySchema = z.instanceof(Buffer, { error: 'must be application/json' });
+
+async function handlePush(
+  dependencies: AppDependencies,
+  { ownerId, epoch }: Session,
+  body: Buffer,
+): Promise<PushResponse> {
+  const envelope = parsePushBody(body);
+  if (envelope.epoch !== undefined && envelope.epoch !== epoch) {
+    throw new ApiError('epoch_mismatch', 'epoch: has changed; pull again from cursor 0');
+  }
+  await pushChanges(dependencies, ownerId, await validatePush(envelope, dependencies.getNow()));
+  return { epoch, serverTime: formatStamp(dependencies.getNow()) };
+}
 
 export async function syncRoutes(
   app: FastifyInstance,
@@ -35,7 +57,13 @@ export async function syncRoutes(
       reply.type('application/json').send(await pullChanges(dependencies, session, query.since)),
   );
 
-  app.post<{ Body: PushEnvelope }>(
+  // A push that waits for its turn stays in a buffer, which is outside the heap.
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
+  const runLargePush = createLimit(1);
+
+  app.post<{ Body: Buffer }>(
     '/sync',
     {
       bodyLimit: MAX_PUSH_BYTES,
@@ -45,14 +73,11 @@ export async function syncRoutes(
         body: pushRequestSchema,
         response: describeResponses(pushResponseSchema),
       },
-      validatorCompiler: (route) => compileValidator({ ...route, schema: pushEnvelopeSchema }),
+      validatorCompiler: (route) => compileValidator({ ...route, schema: unparsedBodySchema }),
     },
-    async ({ session: { ownerId, epoch }, body }): Promise<PushResponse> => {
-      if (body.epoch !== undefined && body.epoch !== epoch) {
-        throw new ApiError('epoch_mismatch', 'epoch: has changed; pull again from cursor 0');
-      }
-      await pushChanges(dependencies, ownerId, await validatePush(body, dependencies.getNow()));
-      return { epoch, serverTime: formatStamp(dependencies.getNow()) };
-    },
+    ({ session, body }) =>
+      body.length > LARGE_PUSH_BYTES
+        ? runLargePush(handlePush, dependencies, session, body)
+        : handlePush(dependencies, session, body),
   );
 }
