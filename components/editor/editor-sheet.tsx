@@ -1,21 +1,16 @@
 import type { Task } from '@tickover/domain';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhraseChips } from '@/components/quick-add/phrase-chips';
 import { Button } from '@/components/ui/button';
-import { Divider } from '@/components/ui/divider';
 import { SHEET_SIZE } from '@/constants/editor';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { DescriptionField } from './fields/description-field';
-import { DueDateField } from './fields/due-date-field';
-import { GroupField } from './fields/group-field';
-import { NotesField } from './fields/notes-field';
-import { PriorityField } from './fields/priority-field';
-import { RecurrenceField } from './fields/recurrence-field';
+import { DetailFields } from './fields/detail-fields';
 import type { EditorSession } from './form/use-editor-session';
 import { SaveErrorMessage } from './save-error-message';
 import { Sheet } from './sheet/sheet';
@@ -45,7 +40,8 @@ export function EditorSheet({
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const { form } = session;
-  const { control, fields, setFields } = form;
+  // The sheet starts to slide in before the fields under the description are rendered.
+  const shouldRenderDetails = useDeferredValue(true, false);
 
   function saveAndClose(): void {
     void session.saveDraft(session.closeEditor);
@@ -81,24 +77,7 @@ export function EditorSheet({
             <PhraseChips form={form} />
           </View>
         )}
-        <DueDateField dueDate={fields.dueDate} onChange={setFields} />
-        <Divider />
-        <PriorityField priority={fields.priority} onChange={setFields} />
-        <Divider />
-        {/* These fields have view state that belongs to one task. */}
-        <Fragment key={task?.id}>
-          <RecurrenceField
-            control={control}
-            fields={fields}
-            task={task}
-            onChange={setFields}
-            onSkip={onSkip}
-          />
-          <Divider />
-          <GroupField groupId={fields.groupId} groupName={fields.groupName} onChange={setFields} />
-        </Fragment>
-        <Divider />
-        <NotesField control={control} onChange={setFields} />
+        {shouldRenderDetails && <DetailFields form={form} task={task} onSkip={onSkip} />}
       </View>
     </Sheet>
   );
