@@ -1,4 +1,6 @@
-import type { Language, Preferences } from '@tickover/domain';
+import './plural-rules';
+
+import { type Language, LANGUAGES, type Preferences } from '@tickover/domain';
 import type { Locale } from 'date-fns';
 import { createInstance, type i18n as I18n } from 'i18next';
 
@@ -15,7 +17,13 @@ interface LanguageBundle {
   dateLocale: Locale;
 }
 
-const BUNDLE_LOADERS: Partial<Record<Language, () => Promise<LanguageBundle>>> = {};
+// English is the fallback language, so it is in the main bundle.
+const BUNDLE_LOADERS: Record<Language, () => Promise<LanguageBundle>> = {
+  en: () => Promise.resolve(english),
+  es: () => import('@/locales/es'),
+  fr: () => import('@/locales/fr'),
+  it: () => import('@/locales/it'),
+};
 
 const dateLocales = new Map<string, Locale>();
 
@@ -32,24 +40,24 @@ export function createI18n(): I18n {
   return i18n;
 }
 
+function isLanguage(code: string): code is Language {
+  return LANGUAGES.some((language) => language === code);
+}
+
 /** With `system`, returns the first of `languageTags` that the app is translated into. */
 export function resolveLanguage(
   preference: Preferences['language'],
   languageTags: string[],
 ): Language {
   if (preference !== 'system') return preference;
-  const languageCodes = languageTags.map((languageTag) => languageTag.split('-')[0]);
-  return (
-    languageCodes.find((code): code is Language => code === 'en' || code in BUNDLE_LOADERS) ?? 'en'
-  );
+  return languageTags.map((languageTag) => languageTag.split('-')[0]).find(isLanguage) ?? 'en';
 }
 
-/** Loads a language other than English on first use. */
+/** Rejects in a browser that cannot download the bundle of `language`. */
 export async function loadLanguage(i18n: I18n, language: Language): Promise<void> {
-  const bundle = await BUNDLE_LOADERS[language]?.();
-  if (!bundle) return;
-  dateLocales.set(language, bundle.dateLocale);
-  i18n.addResourceBundle(language, 'translation', bundle.translation);
+  const { translation, dateLocale } = await BUNDLE_LOADERS[language]();
+  dateLocales.set(language, dateLocale);
+  i18n.addResourceBundle(language, 'translation', translation);
 }
 
 export function getDateLocale(language: string): Locale {

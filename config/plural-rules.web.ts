@@ -1,0 +1,2 @@
+// Browsers implement Intl.PluralRules, so their bundle omits the polyfill.
+export {};
