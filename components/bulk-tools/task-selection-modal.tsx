@@ -3,14 +3,13 @@ import type { DateMapper, Task } from '@tickover/domain';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Screen } from '@/components/ui/screen';
 import { Touchable } from '@/components/ui/touchable';
-import { BORDER, SIZE, SPACING } from '@/constants/layout';
+import { BORDER, MAX_WIDTH, SIZE, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/use-theme';
 
 import { DateChange, useShortDateFormatter } from './date-change';
@@ -92,8 +91,8 @@ export function TaskSelectionModal({
       onRequestClose={() => onClose(excludedIds)}
     >
       {/* The modal covers the whole window, so it needs the window's insets and not the tab's. */}
-      <SafeAreaProvider>
-        <Screen backgroundColor="surface" maxWidth="content">
+      <SafeAreaProvider style={styles.window}>
+        <SafeAreaView style={styles.content}>
           <View style={styles.header}>
             <View style={styles.titles}>
               <AppText variant="heading" role="heading" isCompact>
@@ -140,13 +139,15 @@ export function TaskSelectionModal({
               />
             )}
           />
-        </Screen>
+        </SafeAreaView>
       </SafeAreaProvider>
     </Modal>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  window: { backgroundColor: colors.surface },
+  content: { flex: 1, width: '100%', maxWidth: MAX_WIDTH.content, alignSelf: 'center' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
