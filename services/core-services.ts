@@ -19,6 +19,7 @@ export interface DeviceLocale {
   languageTags: string[];
   /** 0 for Sunday to 6 for Saturday. */
   firstWeekday: number;
+  uses24HourClock: boolean;
 }
 
 export interface CoreServices {

@@ -18,6 +18,8 @@ export interface Formatters {
   formatNearDate(date: CalendarDate): string;
   /** For a row: "Yesterday", "Today", "Tomorrow", "Thu 14 Jan", or "28 Feb 2025" in another year. */
   formatDueDate(date: CalendarDate): string;
+  /** `time` is `HH:mm`. The result is "18:30" or "6:30 PM", as the device's clock is set. */
+  formatTime(time: string): string;
   /** The short form fits a row: "3 days" for "Every 3 days". */
   formatRecurrence(
     rule: Pick<RecurrenceRule, 'recurrence' | 'recurrenceDays'>,
@@ -25,11 +27,28 @@ export interface Formatters {
   ): string;
 }
 
+interface FormatterOptions {
+  t: TFunction;
+  language: string;
+  today: CalendarDate;
+  uses24HourClock: boolean;
+}
+
+/** Returns `time` (`HH:mm`) on an arbitrary date that has no daylight-saving change. */
+export function parseTimeOfDay(time: string): Date {
+  return new Date(`2001-01-15T${time}`);
+}
+
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function createFormatters(t: TFunction, language: string, today: CalendarDate): Formatters {
+export function createFormatters({
+  t,
+  language,
+  today,
+  uses24HourClock,
+}: FormatterOptions): Formatters {
   const locale = getDateLocale(language);
   const formattedDates = new Map<string, string>();
   const relativeDates = new Map([
@@ -55,13 +74,11 @@ export function createFormatters(t: TFunction, language: string, today: Calendar
       formatDate(date, isThisYear(date) ? 'weekdayDate' : 'weekdayDateYear'),
     formatDueDate: (date) =>
       relativeDates.get(date) ?? formatDate(date, isThisYear(date) ? 'weekdayDate' : 'dateYear'),
-    formatRecurrence({ recurrence, recurrenceDays }, length) {
-      if (recurrence === 'everyNDays') {
-        return t(`common.recurrence.${length}.everyNDays`, { count: recurrenceDays ?? 1 });
-      }
-      return recurrence === 'semiannual'
-        ? t(`common.recurrence.${length}.semiannual`)
-        : t(`common.recurrence.long.${recurrence}`);
-    },
+    formatTime: (time) =>
+      uses24HourClock ? time : format(parseTimeOfDay(time), 'h:mm a', { locale }),
+    formatRecurrence: ({ recurrence, recurrenceDays }, length) =>
+      recurrence === 'everyNDays'
+        ? t(`common.recurrence.${length}.everyNDays`, { count: recurrenceDays ?? 1 })
+        : t(`common.recurrence.${length}.${recurrence}`),
   };
 }

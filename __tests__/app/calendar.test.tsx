@@ -76,7 +76,11 @@ describe('day cells', () => {
 
   test("start on the locale's first weekday", async () => {
     const services = createFakeServices();
-    services.getDeviceLocale = () => ({ languageTags: ['en-US'], firstWeekday: 0 });
+    services.getDeviceLocale = () => ({
+      languageTags: ['en-US'],
+      firstWeekday: 0,
+      uses24HourClock: false,
+    });
 
     await openCalendar({ services });
 

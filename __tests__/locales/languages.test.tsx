@@ -25,7 +25,8 @@ async function createI18nFor(language: Language): Promise<I18n> {
 }
 
 async function createFormattersFor(language: Language): Promise<Formatters> {
-  return createFormatters((await createI18nFor(language)).t, language, TODAY);
+  const { t } = await createI18nFor(language);
+  return createFormatters({ t, language, today: TODAY, uses24HourClock: true });
 }
 
 describe('resolveLanguage', () => {
@@ -78,6 +79,17 @@ describe('the app', () => {
     expect(screen.getByText('Janvier 2027')).toBeOnTheScreen();
     await pressControl('Liste', 'tab');
     expect(screen.getByRole('button', { name: /^Pay rent, pour le mer\. 13/ })).toBeOnTheScreen();
+  });
+
+  test('shows the reminder time on a 12-hour clock when the device uses one', async () => {
+    const services = createFakeServices();
+    const locale = { ...services.getDeviceLocale(), uses24HourClock: false };
+    services.getDeviceLocale = () => locale;
+    await renderApp({ services, settings: { reminderTime: '18:30' } });
+
+    await pressControl('Settings', 'tab');
+
+    expect(screen.getByRole('button', { name: 'Reminder time, 6:30 PM' })).toBeOnTheScreen();
   });
 
   test('reschedules a pending notification in the chosen language', async () => {

@@ -20,7 +20,7 @@ const FAILURE_KEYS = {
 
 export function SyncSection(): ReactNode {
   const { t } = useTranslation();
-  const { formatDueDate } = useFormatters();
+  const { formatDueDate, formatTime } = useFormatters();
   const { accountStore } = useStores();
   const showToast = useShowToast();
   const { lastSyncedAt, pendingCount } = useAccount((state) => state.sync);
@@ -37,7 +37,7 @@ export function SyncSection(): ReactNode {
 
   function formatSyncTime(time: number): string {
     const date = formatDueDate(getLocalDate(time));
-    return t('account.details.lastSyncedTime', { date, time: format(time, 'HH:mm') });
+    return t('account.details.lastSyncedTime', { date, time: formatTime(format(time, 'HH:mm')) });
   }
 
   return (

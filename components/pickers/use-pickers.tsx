@@ -10,7 +10,9 @@ import { DialogActions } from '@/components/ui/dialog-actions';
 import { useShowDialog } from '@/components/ui/dialog-provider';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
+import { parseTimeOfDay } from '@/utils/formatters';
 
 import type { Pickers } from './pickers';
 
@@ -32,6 +34,9 @@ function InlinePicker({ options, onClose }: InlinePickerProps): ReactNode {
   const { colors, isDark } = useTheme();
   const { formatDate } = useFormatters();
   const [value, setValue] = useState(options.value);
+  const [deviceLanguageTag] = useServices().getDeviceLocale().languageTags;
+  // With no `locale`, the picker follows the device's region, first weekday and clock format.
+  const isDeviceLanguage = deviceLanguageTag.split('-')[0] === i18n.language;
   const isDatePicker = options.mode === 'date';
 
   return (
@@ -45,7 +50,7 @@ function InlinePicker({ options, onClose }: InlinePickerProps): ReactNode {
         {...options}
         value={value}
         display={isDatePicker ? 'inline' : 'spinner'}
-        locale={i18n.language === 'en' ? undefined : i18n.language}
+        locale={isDeviceLanguage ? undefined : i18n.language}
         accentColor={colors.accent}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_event, selectedValue) => setValue(selectedValue)}
@@ -90,11 +95,7 @@ export function usePickers(): Pickers {
       return value && getLocalDate(value);
     },
     async pickTime({ title, time }) {
-      // Any date with no daylight-saving change serves.
-      const value = await openPicker(title, {
-        mode: 'time',
-        value: new Date(`2001-01-15T${time}`),
-      });
+      const value = await openPicker(title, { mode: 'time', value: parseTimeOfDay(time) });
       return value && format(value, 'HH:mm');
     },
   };

@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { SectionRow, sectionRowStyles } from '@/components/ui/section-row';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { useFormatters } from '@/hooks/use-formatters';
 
 interface ReminderControlsProps {
   switchLabel: string;
@@ -26,6 +27,7 @@ export function ReminderControls({
   onTimeChange,
 }: ReminderControlsProps): ReactNode {
   const { t } = useTranslation();
+  const { formatTime } = useFormatters();
   const { pickTime } = usePickers();
 
   async function editTime(): Promise<void> {
@@ -45,7 +47,7 @@ export function ReminderControls({
       <SectionRow
         label={t('settings.reminders.time')}
         icon="time-outline"
-        value={time}
+        value={formatTime(time)}
         onPress={() => void editTime()}
       />
     </Section>

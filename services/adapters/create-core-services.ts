@@ -1,14 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 
 import type { CoreServices } from '../core-services';
 import { createPlatformTabCoordinator } from './platform-tab-coordinator';
-
-// expo-localization numbers weekdays from 1 for Sunday.
-const EXPO_MONDAY = 2;
+import { readDeviceLocale } from './read-device-locale';
 
 export function createCoreServices(): CoreServices {
   return {
@@ -29,10 +27,7 @@ export function createCoreServices(): CoreServices {
     hasDeviceStorage: Platform.OS !== 'web',
     createId: randomUUID,
     openKeyValueStore: createAsyncStorage,
-    getDeviceLocale: () => ({
-      languageTags: getLocales().map((locale) => locale.languageTag),
-      firstWeekday: (getCalendars()[0].firstWeekday ?? EXPO_MONDAY) - 1,
-    }),
+    getDeviceLocale: readDeviceLocale,
     // Rejects on a device with no vibration motor, which needs no handling.
     playTickHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),
   };

@@ -59,7 +59,7 @@ export function createFakeCoreServices(storage = new FakeStorage()): FakeCoreSer
     hasDeviceStorage: true,
     createId: randomUUID,
     openKeyValueStore: storage.openKeyValueStore,
-    getDeviceLocale: () => ({ languageTags: ['en-GB'], firstWeekday: 1 }),
+    getDeviceLocale: () => ({ languageTags: ['en-GB'], firstWeekday: 1, uses24HourClock: true }),
     playTickHaptic() {
       this.hapticCount += 1;
     },
