@@ -263,3 +263,11 @@ describe('algebraic properties', () => {
     );
   });
 });
+
+test('of two group tombstones that tie, the one with mergedInto wins in either order', () => {
+  const tombstone = createTombstone(group, NOW);
+  const mergedTombstone = { ...tombstone, mergedInto: 'home' };
+
+  expect(mergeGroupRows(tombstone, mergedTombstone)).toBe(mergedTombstone);
+  expect(mergeGroupRows(mergedTombstone, tombstone)).toBe(mergedTombstone);
+});
