@@ -1,4 +1,5 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 
 import type { AccountServices } from '../account-services';
 import { createAxiosApiClient } from './create-axios-api-client';
@@ -9,7 +10,7 @@ export function createAccountServices({ apiUrl }: { apiUrl: string }): AccountSe
   configure({ reachabilityShouldRun: () => false });
 
   return {
-    apiClient: createAxiosApiClient(apiUrl),
+    apiClient: createAxiosApiClient(apiUrl, { hasNativeGzip: Platform.OS === 'android' }),
     connectivity: {
       // `isConnected` is null while the state is unknown.
       subscribe: (listener) => addEventListener((state) => listener(state.isConnected !== false)),

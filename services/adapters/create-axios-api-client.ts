@@ -37,8 +37,20 @@ function convertToApiError(error: unknown): ApiError {
   });
 }
 
+interface ApiClientOptions {
+  timeoutMs?: number;
+  /**
+   * True on Android, where React Native gzips a text body that has `Content-Encoding: gzip`. It
+   * removes that header from a binary body, so the server cannot read one that is already gzipped.
+   */
+  hasNativeGzip?: boolean;
+}
+
 /** An empty `apiUrl` is the page's own origin. */
-export function createAxiosApiClient(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): ApiClient {
+export function createAxiosApiClient(
+  apiUrl: string,
+  { timeoutMs = REQUEST_TIMEOUT_MS, hasNativeGzip = false }: ApiClientOptions = {},
+): ApiClient {
   const httpClient = createAxios({
     baseURL: apiUrl,
     method: 'POST',
@@ -82,7 +94,7 @@ export function createAxiosApiClient(apiUrl: string, timeoutMs = REQUEST_TIMEOUT
     async pushChanges(request, context) {
       await sendRequest(pushResponseSchema, {
         url: '/sync',
-        data: await gzipJson(request),
+        data: hasNativeGzip ? request : await gzipJson(request),
         headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
         ...context,
       });

@@ -1,7 +1,9 @@
+import axios from 'axios';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, setItemAsync } from 'expo-secure-store';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { createAccountServices } from '@/services/adapters/create-account-services';
+import { buildTasks } from '@/test/builders/rows';
 
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
@@ -25,5 +27,19 @@ test('keeps the token out of backups that could reach another phone', async () =
 
   expect(setItemAsync).toHaveBeenCalledWith('tickover.session', 'token', {
     keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});
+
+test('sends a push as text on Android, which drops the gzip header of a binary body', async () => {
+  const request = { tasks: buildTasks(2), groups: [] };
+  const reply = { epoch: '1', serverTime: '2027-01-12T08:00:00.000Z' };
+  const adapter = jest.fn().mockResolvedValue({ status: 200, data: reply });
+  jest.replaceProperty(axios.defaults, 'adapter', adapter);
+
+  await createAccountServices({ apiUrl: '' }).apiClient.pushChanges(request, { token: 'token' });
+
+  expect(adapter.mock.calls[0][0]).toMatchObject({
+    data: Platform.OS === 'android' ? JSON.stringify(request) : expect.any(ArrayBuffer),
+    headers: { 'Content-Encoding': 'gzip' },
   });
 });

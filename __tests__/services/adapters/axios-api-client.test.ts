@@ -44,7 +44,7 @@ test('sends a push as gzipped JSON with the bearer token', async () => {
 test('reports a request that gets no reply as a timeout', async () => {
   const url = await startServer(() => undefined);
 
-  const pull = createAxiosApiClient(url, 50).pullChanges('0', CONTEXT);
+  const pull = createAxiosApiClient(url, { timeoutMs: 50 }).pullChanges('0', CONTEXT);
 
   await expect(pull).rejects.toMatchObject({ code: 'timeout' });
 });
