@@ -49,7 +49,9 @@ function runPlaywrightSuite(): Promise<TestCounts> {
   console.log('\nPlaywright');
   return countTests<{ stats: { expected: number; unexpected: number } }>(
     (reportPath) =>
-      runPlaywright(['--reporter=list,json'], { PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath }),
+      runPlaywright(['--project=e2e', '--reporter=list,json'], {
+        PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath,
+      }),
     ({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }),
   );
 }
