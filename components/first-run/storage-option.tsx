@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/use-theme';
 
 interface StorageOptionProps {
   icon: IconName;
@@ -16,10 +17,11 @@ interface StorageOptionProps {
 }
 
 export function StorageOption({ icon, title, detail, onPress }: StorageOptionProps): ReactNode {
+  const { isStacked } = useTheme();
   return (
     <Card>
       <Touchable aria-label={`${title}. ${detail}`} style={styles.option} onPress={onPress}>
-        <IconTile icon={icon} />
+        {!isStacked && <IconTile icon={icon} />}
         <View style={styles.texts}>
           <AppText weight="bold">{title}</AppText>
           <AppText variant="control" weight="regular" color="secondaryText">

@@ -75,7 +75,13 @@ export function BrowserMonthGrid({ selectedDate, onSelect }: BrowserMonthGridPro
   return (
     <View>
       <View style={styles.header}>
-        <AppText weight="semibold" color="accentText" aria-live="polite" style={styles.title}>
+        <AppText
+          weight="semibold"
+          color="accentText"
+          aria-live="polite"
+          isCompact
+          style={styles.title}
+        >
           {formatDate(selectedDate, 'weekdayDateYear')}
         </AppText>
         {renderMonthButton(-1)}

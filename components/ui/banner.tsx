@@ -6,7 +6,8 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { Button } from './button';
-import { Icon, type IconName } from './icon';
+import { FirstLineIcon } from './first-line-icon';
+import type { IconName } from './icon';
 import { useAnnouncement } from './use-announcement';
 
 const TONE_COLORS = {
@@ -29,7 +30,7 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
+      <FirstLineIcon textVariant="control" name={icon} color={foreground} />
       <View style={styles.content}>
         <AppText variant="control" color={foreground}>
           {message}
@@ -38,7 +39,6 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
           <Button
             variant={tone === 'error' ? 'dangerText' : 'text'}
             size="small"
-            trailingIcon="chevron-forward"
             style={styles.action}
             {...action}
           />

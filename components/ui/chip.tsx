@@ -53,6 +53,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: SIZE.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.round,
   },
   chip: {
@@ -63,6 +64,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: SIZE.chip,
     minWidth: SIZE.touchTarget,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.round,
     borderWidth: BORDER.thin,
     borderColor: colors.divider,

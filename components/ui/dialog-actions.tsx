@@ -16,7 +16,7 @@ interface DialogActionsProps {
   onCancel: () => void;
 }
 
-/** The two buttons at the end of a dialog. They stack when their labels need the width. */
+/** The two buttons at the end of a dialog. They stack when a label needs over half the width. */
 export function DialogActions({
   confirmLabel,
   cancelLabel,
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginTop: SPACING.sm,
   },
-  action: { flexGrow: 1, maxWidth: '100%' },
+  action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', paddingHorizontal: SPACING.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 import { AppText } from './app-text';
-import { Icon } from './icon';
+import { FirstLineIcon } from './first-line-icon';
 import { useAnnouncement } from './use-announcement';
 
 /** Renders nothing when `message` is undefined. */
@@ -13,7 +13,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   if (!message) return null;
   return (
     <View role="alert" style={styles.row}>
-      <Icon name="alert-circle" size="sm" color="overdueText" />
+      <FirstLineIcon textVariant="caption" name="alert-circle" size="sm" color="overdueText" />
       <AppText variant="caption" color="overdueText" style={styles.message}>
         {message}
       </AppText>

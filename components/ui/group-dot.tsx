@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { GROUP_COLORS } from '@/constants/colors';
 import { RADIUS, SIZE } from '@/constants/layout';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useTheme } from '@/hooks/use-theme';
 
 export function GroupDot({ colorIndex }: { colorIndex: number }): ReactNode {
-  return <View style={[styles.dot, { backgroundColor: GROUP_COLORS[colorIndex] }]} />;
+  const size = Math.round(SIZE.groupDot * Math.min(useTheme().fontScale, MAX_COMPACT_FONT_SCALE));
+  const backgroundColor = GROUP_COLORS[colorIndex];
+  return <View style={[styles.dot, { width: size, height: size, backgroundColor }]} />;
 }
 
 const styles = StyleSheet.create({
-  dot: { width: SIZE.groupDot, height: SIZE.groupDot, borderRadius: RADIUS.round },
+  dot: { borderRadius: RADIUS.round },
 });
