@@ -34,5 +34,8 @@ export const MAX_WIDTH = { text: 300, dialog: 380, form: 440, content: 680, page
 /** From this window width, rows have seven columns and the tabs are a side rail. */
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 
+/** Below this window height, headers scroll with their content and decoration is omitted. */
+export const SHORT_LAYOUT_MAX_HEIGHT = 600;
+
 /** Below this window width, divided by the font scale, side-by-side content is stacked. */
 export const STACKED_LAYOUT_MAX_WIDTH = 290;

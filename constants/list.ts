@@ -1,6 +1,3 @@
-/** Below this window height, the page header scrolls with the rows. */
-export const FIXED_HEADER_MIN_HEIGHT = 600;
-
 /** Below this window width, divided by the font scale, the sort button shows only its icon. */
 export const SORT_LABEL_MIN_WIDTH = 350;
 

@@ -12,6 +12,8 @@ export interface Theme {
   isWide: boolean;
   /** True when text is so large for the window that side-by-side content must be stacked. */
   isStacked: boolean;
+  /** True below 600 points high. */
+  isShort: boolean;
 }
 
 export const ThemeContext = createContext<Theme>({
@@ -20,6 +22,7 @@ export const ThemeContext = createContext<Theme>({
   fontScale: 1,
   isWide: false,
   isStacked: false,
+  isShort: false,
 });
 
 export function useTheme(): Theme {

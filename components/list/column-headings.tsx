@@ -44,8 +44,8 @@ export function ColumnHeadings(): ReactNode {
         ) : (
           <>
             <Heading column="shortPriority" style={styles.priority} />
-            <Heading column={layout === 'paired' ? 'taskAndGroup' : 'task'} style={styles.task} />
-            {layout === 'paired' && <Heading column="dueAndRepeat" />}
+            <Heading column="taskAndGroup" style={styles.task} />
+            <Heading column="dueAndRepeat" />
           </>
         )}
       </View>

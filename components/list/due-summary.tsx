@@ -6,8 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
-
-const SEPARATOR = ' · ';
+import { useTheme } from '@/hooks/use-theme';
 
 export function DueSummary({
   overdueCount,
@@ -16,6 +15,7 @@ export function DueSummary({
   onPress,
 }: DueCounts & { isLoading: boolean; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  const separator = useTheme().isStacked ? '\n' : ' · ';
   const overdueText = overdueCount > 0 && t('list.header.overdue', { count: overdueCount });
   const dueTodayText = dueTodayCount > 0 && t('list.header.dueToday', { count: dueTodayCount });
   const summary = [overdueText, dueTodayText].filter(Boolean).join(', ');
@@ -37,7 +37,7 @@ export function DueSummary({
         <AppText variant="caption" weight="semibold" color="overdueText">
           {overdueText}
         </AppText>
-        {overdueText && dueTodayText && SEPARATOR}
+        {overdueText && dueTodayText && separator}
         <AppText variant="caption" weight="semibold" color="dueTodayText">
           {dueTodayText}
         </AppText>

@@ -1,16 +1,16 @@
 import { type CalendarDate, countDueTasks, PAGE_SIZE, selectListTasks } from '@tickover/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRowHandlers } from '@/components/task-row/use-row-handlers';
 import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { PaperPage } from '@/components/ui/paper-page';
 import { SPACING } from '@/constants/layout';
-import { FIXED_HEADER_MIN_HEIGHT } from '@/constants/list';
 import { useScreenSnapshot } from '@/hooks/use-screen-snapshot';
 import { useStores, useToday } from '@/hooks/use-stores';
+import { useTheme } from '@/hooks/use-theme';
 
 import { ColumnHeadings } from './column-headings';
 import { DaySummary } from './day-summary';
@@ -38,7 +38,7 @@ export function TaskListPage({ date }: { date: CalendarDate | null }): ReactNode
   const isLoading = useStore(listStore, (state) => state.status === 'loading');
   const today = useToday();
   const snapshot = useScreenSnapshot();
-  const isHeaderFixed = useWindowDimensions().height >= FIXED_HEADER_MIN_HEIGHT;
+  const { isShort, isStacked } = useTheme();
 
   const { query, isSearching, setSearchText } = useListQuery(date);
   const { groupId } = query;
@@ -103,13 +103,13 @@ export function TaskListPage({ date }: { date: CalendarDate | null }): ReactNode
           onClose={() => setSearchText(null)}
         />
       )}
-      {hasTasks && <ColumnHeadings />}
+      {hasTasks && !isStacked && <ColumnHeadings />}
     </>
   );
 
   const header = (
     <>
-      {!isHeaderFixed && controls}
+      {isShort && controls}
       <UnreadableRowsBanner />
       {date === null && !isSearching && !isLoading && dueCounts.overdueCount > 0 && (
         <MoveOverdueButton overdueCount={dueCounts.overdueCount} groupId={groupId} />
@@ -120,7 +120,7 @@ export function TaskListPage({ date }: { date: CalendarDate | null }): ReactNode
   return (
     <KeyboardSafeView>
       <PaperPage style={[styles.page, !hasTasks && isEmpty && styles.pageWithoutPager]}>
-        {isHeaderFixed && controls}
+        {!isShort && controls}
         <PageRows
           snapshot={snapshot}
           pageTasks={tasks.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE)}
