@@ -18,6 +18,9 @@ export const SHEET_DURATION_MS = 220;
 /** A drag shorter than this is a tap, and a longer horizontal drag scrolls the chips. */
 export const SHEET_DRAG_THRESHOLD = 10;
 
+/** A longer description is set as body text instead of as a title. */
+export const MAX_TITLE_LENGTH = 80;
+
 export const EDITOR_SIZE = {
   chipGap: 6,
   /** The width of a row's icon and the gap after it. */

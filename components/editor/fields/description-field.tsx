@@ -4,8 +4,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTextStyle } from '@/components/ui/app-text';
+import { type TextAppearance, useTextStyle } from '@/components/ui/app-text';
 import { FieldError } from '@/components/ui/field-error';
+import { MAX_TITLE_LENGTH } from '@/constants/editor';
 import { BORDER, SIZE, SPACING } from '@/constants/layout';
 import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
@@ -20,6 +21,11 @@ interface DescriptionFieldProps {
   onSubmit: () => void;
 }
 
+function getTextAppearance(isTitle: boolean, textLength: number): TextAppearance {
+  if (textLength > MAX_TITLE_LENGTH) return { variant: 'body', weight: 'medium' };
+  return isTitle ? { variant: 'heading' } : { variant: 'lead', weight: 'semibold' };
+}
+
 export function DescriptionField({
   form,
   variant,
@@ -30,9 +36,7 @@ export function DescriptionField({
   const styles = useStyles();
   const { colors } = useTheme();
   const isTitle = variant === 'title';
-  const textStyle = useTextStyle(
-    isTitle ? { variant: 'heading' } : { variant: 'lead', weight: 'semibold' },
-  );
+  const textStyle = useTextStyle(getTextAppearance(isTitle, form.text.length));
   const {
     field: { ref: inputRef },
     fieldState: { error },

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { EDITOR_SIZE } from '@/constants/editor';
 import { SIZE, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/use-theme';
 
 interface FieldLabelProps {
   label: string;
@@ -22,7 +23,11 @@ interface PickerRowProps extends FieldLabelProps {
 export function FieldLabel({ label, icon }: FieldLabelProps): ReactNode {
   return (
     <View style={styles.group}>
-      {icon && <Icon name={icon} />}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} />
+        </View>
+      )}
       <AppText style={styles.text}>{label}</AppText>
     </View>
   );
@@ -37,6 +42,7 @@ export function PickerRow({
   onPress,
 }: PickerRowProps): ReactNode {
   const { t } = useTranslation();
+  const { isStacked } = useTheme();
   return (
     <Touchable
       aria-label={t('editor.fieldValue', { field: label, value })}
@@ -47,7 +53,7 @@ export function PickerRow({
       }}
     >
       <FieldLabel label={label} icon={icon} />
-      <View style={[styles.group, styles.value]}>
+      <View style={[styles.group, styles.value, isStacked && icon && fieldStyles.indented]}>
         <AppText weight="semibold" color="accentText" style={styles.text}>
           {value}
         </AppText>
@@ -68,6 +74,7 @@ export const fieldStyles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.lg,
     minHeight: SIZE.touchTarget,
+    paddingVertical: SPACING.xs,
   },
   /** Aligns content with the label of a row that has an icon. */
   indented: { paddingLeft: EDITOR_SIZE.labelIndent },
@@ -75,7 +82,8 @@ export const fieldStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, maxWidth: '100%' },
-  value: { gap: SPACING.xs, marginLeft: 'auto' },
+  group: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  icon: { width: EDITOR_SIZE.labelIndent },
+  value: { gap: SPACING.xs },
   text: { flexShrink: 1 },
 });
