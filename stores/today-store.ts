@@ -24,7 +24,9 @@ export function createTodayStore({
     // Runs at the start of each minute: a timer for midnight would miss a clock or zone change.
     function refreshToday(): void {
       const now = clock.getNow();
-      const [today, timeZone] = [getLocalDate(now), clock.getTimeZone()];
+      // The zone is read first, because that makes `Date` follow a change of zone on a phone.
+      const timeZone = clock.getTimeZone();
+      const today = getLocalDate(now);
       if (today !== get().today || timeZone !== get().timeZone) set({ today, timeZone });
       clearTimeout(timer);
       timer = setTimeout(refreshToday, MINUTE_MS - (now % MINUTE_MS));

@@ -1,19 +1,16 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { getCalendars } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 
 import type { CoreServices } from '../core-services';
+import { createSystemClock } from './create-system-clock';
 import { createPlatformTabCoordinator } from './platform-tab-coordinator';
 import { readDeviceLocale } from './read-device-locale';
 
 export function createCoreServices(): CoreServices {
   return {
-    clock: {
-      getNow: Date.now,
-      getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
-    },
+    clock: createSystemClock(),
     appLifecycle: {
       isActive: () => AppState.currentState === 'active',
       subscribe(listener) {
