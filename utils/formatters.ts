@@ -34,9 +34,12 @@ interface FormatterOptions {
   uses24HourClock: boolean;
 }
 
-/** Returns `time` (`HH:mm`) on an arbitrary date that has no daylight-saving change. */
+/**
+ * Returns `time` (`HH:mm`) on a date with no daylight-saving change. The date is in the current year,
+ * because Hermes and the native pickers disagree about the UTC offsets of earlier years.
+ */
 export function parseTimeOfDay(time: string): Date {
-  return new Date(`2001-01-15T${time}`);
+  return new Date(`${new Date().getFullYear()}-01-15T${time}`);
 }
 
 export function capitalizeFirstLetter(text: string): string {

@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { getLocalDate, MAX_DUE_DATE, MIN_DUE_DATE, parseCalendarDate } from '@tickover/domain';
+import { type CalendarDate, getLocalDate, MAX_DUE_DATE, MIN_DUE_DATE } from '@tickover/domain';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { DialogActions } from '@/components/ui/dialog-actions';
@@ -46,16 +47,18 @@ function InlinePicker({ options, onClose }: InlinePickerProps): ReactNode {
           {formatDate(getLocalDate(value), 'weekdayDateYear')}
         </AppText>
       )}
-      <DateTimePicker
-        {...options}
-        value={value}
-        display={isDatePicker ? 'inline' : 'spinner'}
-        locale={isDeviceLanguage ? undefined : i18n.language}
-        accentColor={colors.accent}
-        themeVariant={isDark ? 'dark' : 'light'}
-        onValueChange={(_event, selectedValue) => setValue(selectedValue)}
-        style={styles.picker}
-      />
+      <View style={styles.fullWidth}>
+        <DateTimePicker
+          {...options}
+          value={value}
+          display={isDatePicker ? 'inline' : 'spinner'}
+          locale={isDeviceLanguage ? undefined : i18n.language}
+          accentColor={colors.accent}
+          themeVariant={isDark ? 'dark' : 'light'}
+          onValueChange={(_event, selectedValue) => setValue(selectedValue)}
+          style={styles.picker}
+        />
+      </View>
       <DialogActions
         confirmLabel={t('common.ok')}
         onConfirm={() => onClose(value)}
@@ -63,6 +66,14 @@ function InlinePicker({ options, onClose }: InlinePickerProps): ReactNode {
       />
     </>
   );
+}
+
+/**
+ * Hermes applies the zone's present standard offset to every year, and the native pickers apply the
+ * offset of that year. At noon, both read the same date.
+ */
+function getNoon(date: CalendarDate): Date {
+  return parseISO(`${date}T12:00`);
 }
 
 function openAndroidPicker(options: PickerOptions): Promise<Date | null> {
@@ -88,9 +99,9 @@ export function usePickers(): Pickers {
     async pickDate({ title, date }) {
       const value = await openPicker(title, {
         mode: 'date',
-        value: parseCalendarDate(date),
-        minimumDate: parseCalendarDate(MIN_DUE_DATE),
-        maximumDate: parseCalendarDate(MAX_DUE_DATE),
+        value: getNoon(date),
+        minimumDate: getNoon(MIN_DUE_DATE),
+        maximumDate: getNoon(MAX_DUE_DATE),
       });
       return value && getLocalDate(value);
     },
@@ -102,5 +113,7 @@ export function usePickers(): Pickers {
 }
 
 const styles = StyleSheet.create({
-  picker: { alignSelf: 'center', marginHorizontal: -SPACING.xl },
+  fullWidth: { marginHorizontal: -SPACING.xl },
+  // The library sets a width that exceeds the dialog's in a window 320 points wide.
+  picker: { alignSelf: 'center', maxWidth: '100%' },
 });
