@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -89,6 +90,27 @@ describe('completion', () => {
 
     expect(screen.getByRole('checkbox', { name: 'Done: Water the plants' })).not.toBeChecked();
     expect(screen.getByText(/That change wasn’t saved/)).toBeOnTheScreen();
+  });
+
+  test('a long press on the checkbox completes a task', async () => {
+    const app = await renderApp({ tasks: [buildTask()] });
+
+    fireEvent(screen.getByRole('checkbox', { name: 'Done: Water the plants' }), 'longPress');
+    await flushUpdates();
+
+    expect(app.getTasks()).toMatchObject([{ done: true }]);
+  });
+
+  test('the toast with Undo is above the keyboard', async () => {
+    await renderApp({ tasks: [buildTask()] });
+    const phase = Platform.OS === 'android' ? 'Did' : 'Will';
+    const event = { endCoordinates: { height: 300, screenY: 500 } };
+    act(() => DeviceEventEmitter.emit(`keyboard${phase}Show`, event));
+
+    await toggleDone();
+
+    const { bottom } = StyleSheet.flatten(screen.getByTestId('toast-host').props.style);
+    expect(bottom).toBeGreaterThan(300);
   });
 
   test('a swipe to the right completes a task', async () => {

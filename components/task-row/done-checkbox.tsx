@@ -35,6 +35,8 @@ export function DoneCheckbox({ label, isChecked, color, onPress }: DoneCheckboxP
       innerIconStyle={styles.outline}
       style={styles.cell}
       onPress={onPress}
+      // The library always registers a long press, which would otherwise discard a slow tap.
+      onLongPress={onPress}
     />
   );
 }

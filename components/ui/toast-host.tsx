@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { SHADOWS } from '@/constants/colors';
 import { MAX_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
+import { useKeyboardInset } from '@/hooks/use-keyboard-inset';
 import { useStores } from '@/hooks/use-stores';
 import { createStyleHook, useTheme } from '@/hooks/use-theme';
 import type { Toast } from '@/stores/toast-store';
@@ -49,15 +50,20 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   );
 }
 
-/** Shows the current toast above the pager bar and the tabs. */
+/** Shows the current toast above the pager bar, and above the tabs or the keyboard. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { isWide } = useTheme();
   const { toast, hideToast } = useStore(useStores().toastStore);
-  const bottom = useSafeAreaInsets().bottom + SIZE.pagerBar + (isWide ? 0 : SIZE.tabBar);
+  const tabBarInset = useSafeAreaInsets().bottom + (isWide ? 0 : SIZE.tabBar);
+  const bottom = Math.max(useKeyboardInset(), tabBarInset) + SIZE.pagerBar;
 
   return (
-    <View role="status" style={[styles.host, { bottom }]}>
+    <View
+      testID="toast-host"
+      role="status"
+      style={[styles.host, { bottom }, isWide && styles.besideRail]}
+    >
       {toast && <ToastView toast={toast} onHide={hideToast} />}
     </View>
   );
@@ -73,6 +79,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  besideRail: { left: SIZE.sideRail },
   toast: {
     width: '100%',
     maxWidth: MAX_WIDTH.form,
@@ -93,11 +100,11 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
   action: {
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADIUS.button,
   },
 }));

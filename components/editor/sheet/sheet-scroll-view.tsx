@@ -1,6 +1,13 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+  SHEET_STATE,
+  useBottomSheetInternal,
+} from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, StyleSheet, TextInput, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { SHEET_SIZE } from '@/constants/editor';
 
@@ -8,9 +15,11 @@ import { SHEET_SIZE } from '@/constants/editor';
 export function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const viewportHeightRef = useRef(0);
+  const { animatedSheetState } = useBottomSheetInternal();
 
-  function revealFocusedInput({ nativeEvent }: LayoutChangeEvent): void {
-    const viewportHeight = nativeEvent.layout.height;
+  function revealFocusedInput(): void {
+    const viewportHeight = viewportHeightRef.current;
     if (!contentRef.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
@@ -21,13 +30,26 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
     );
   }
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    viewportHeightRef.current = nativeEvent.layout.height;
+    revealFocusedInput();
+  }
+
+  // The library undoes any scrolling while the sheet moves, as it does when the keyboard opens.
+  useAnimatedReaction(
+    () => animatedSheetState.get() === SHEET_STATE.EXTENDED,
+    (isAtRest, wasAtRest) => {
+      if (isAtRest && wasAtRest === false) scheduleOnRN(revealFocusedInput);
+    },
+  );
+
   return (
     <BottomSheetScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="none"
       contentContainerStyle={styles.grow}
-      onLayout={revealFocusedInput}
+      onLayout={handleLayout}
     >
       <View ref={contentRef} collapsable={false} style={styles.grow}>
         {children}

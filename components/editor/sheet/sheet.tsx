@@ -9,13 +9,14 @@ import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import Animated, { Easing, FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SHADOWS } from '@/constants/colors';
 import { SHEET_DRAG_THRESHOLD, SHEET_DURATION_MS, SHEET_SIZE } from '@/constants/editor';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { createStyleHook } from '@/hooks/use-theme';
+import { BORDER, RADIUS, SPACING } from '@/constants/layout';
+import { useKeyboardInset } from '@/hooks/use-keyboard-inset';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
 import { ModalLayer } from './modal-layer';
 import { SheetScrollView } from './sheet-scroll-view';
-import { useKeyboardInset } from './use-keyboard-inset';
 
 interface SheetProps {
   /** The accessible name. */
@@ -37,16 +38,22 @@ const FADE_IN = FadeIn.duration(SHEET_DURATION_MS);
 const FADE_OUT = IS_PHONE ? FadeOut.duration(SHEET_DURATION_MS) : undefined;
 const SLIDE_OUT = IS_PHONE ? SlideOutDown.duration(SHEET_DURATION_MS) : undefined;
 
+/** A wide browser window shows the sheet as a centred dialog. */
+function useIsCentered(): boolean {
+  return useTheme().isWide && !IS_PHONE;
+}
+
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   const styles = useStyles();
-  return <View style={[style, styles.background]} />;
+  return <View style={[style, styles.background, useIsCentered() && styles.centeredBackground]} />;
 }
 
 function SheetHandle(): ReactNode {
   const styles = useStyles();
+  const isCentered = useIsCentered();
   return (
     <View testID="sheet-handle" style={styles.handleArea}>
-      <View style={styles.handle} />
+      {!isCentered && <View style={styles.handle} />}
     </View>
   );
 }
@@ -64,11 +71,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const bottomInset = Math.max(useKeyboardInset(), insets.bottom);
+  const isCentered = useIsCentered();
   const sheetRef = useRef<BottomSheet>(null);
   const [measuredHeight, setMeasuredHeight] = useState(0);
 
   const maxHeight = windowHeight - insets.top - SHEET_SIZE.topGap - SHEET_SIZE.handleArea;
   const height = preferredHeight && Math.min(preferredHeight + bottomInset, maxHeight);
+  const isHeightLimited = height === maxHeight;
+  const sheetHeight = (height ?? measuredHeight) + SHEET_SIZE.handleArea;
 
   async function handleSwipeClose(): Promise<void> {
     if (!(await onDismiss())) sheetRef.current?.expand();
@@ -88,7 +98,8 @@ export function Sheet({
       <Animated.View exiting={SLIDE_OUT} style={styles.column}>
         <BottomSheet
           ref={sheetRef}
-          snapPoints={[(height ?? measuredHeight) + SHEET_SIZE.handleArea]}
+          snapPoints={[sheetHeight]}
+          bottomInset={isCentered ? (windowHeight - sheetHeight) / 2 : 0}
           // Otherwise its container hides overflow, and a browser scrolls it to a focused input.
           detached
           enableDynamicSizing={false}
@@ -112,7 +123,7 @@ export function Sheet({
             onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
           >
             <SheetScrollView>{children}</SheetScrollView>
-            <View style={styles.footer}>{footer}</View>
+            <View style={[styles.footer, isHeightLimited && styles.footerRule]}>{footer}</View>
           </View>
         </BottomSheet>
       </Animated.View>
@@ -134,6 +145,7 @@ const useStyles = createStyleHook((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  centeredBackground: { borderRadius: RADIUS.sheet, boxShadow: SHADOWS.floating },
   handleArea: { height: SHEET_SIZE.handleArea, alignItems: 'center', justifyContent: 'center' },
   handle: {
     width: SHEET_SIZE.handleWidth,
@@ -148,4 +160,5 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  footerRule: { borderTopWidth: BORDER.thin, borderTopColor: colors.divider },
 }));
