@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER, RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { useFilteredGroup, useGroups, useStores, useUpdateSettings } from '@/hooks/use-stores';
-import { createStyleHook } from '@/hooks/use-theme';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
 import { useGroupNameDialog } from './use-group-name-dialog';
 
@@ -49,6 +49,7 @@ function GroupTab({ group, isSelected, onSelectedLayout }: GroupTabProps): React
 export function GroupTabs(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide } = useTheme();
   const groups = useGroups();
   const filteredGroup = useFilteredGroup();
   const { groupActions } = useStores();
@@ -70,7 +71,9 @@ export function GroupTabs(): ReactNode {
     <ScrollView
       ref={scrollViewRef}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      // A mouse has no other way to scroll sideways.
+      showsHorizontalScrollIndicator={isWide}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >

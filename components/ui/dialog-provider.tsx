@@ -1,5 +1,13 @@
-import { createContext, type ReactNode, use, useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/constants/colors';
@@ -7,6 +15,7 @@ import { MAX_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
+import { Backdrop } from './backdrop';
 import { FadeInView } from './fade-in-view';
 import { KeyboardSafeView } from './keyboard-safe-view';
 
@@ -23,7 +32,12 @@ interface OpenDialog {
   dismiss: () => void;
 }
 
-const DialogContext = createContext<ShowDialog | null>(null);
+interface DialogCommands {
+  showDialog: ShowDialog;
+  dismissDialogs: () => void;
+}
+
+const DialogContext = createContext<DialogCommands | null>(null);
 
 let dialogCount = 0;
 
@@ -32,10 +46,19 @@ function createDialogId(): number {
   return dialogCount;
 }
 
+function useDialogCommands(): DialogCommands {
+  const commands = use(DialogContext);
+  if (!commands) throw new Error('useDialogCommands requires a DialogProvider ancestor');
+  return commands;
+}
+
 export function useShowDialog(): ShowDialog {
-  const showDialog = use(DialogContext);
-  if (!showDialog) throw new Error('useShowDialog requires a DialogProvider ancestor');
-  return showDialog;
+  return useDialogCommands().showDialog;
+}
+
+/** For a change of screen, which a dialog must not outlive. */
+export function useDismissDialogs(): () => void {
+  return useDialogCommands().dismissDialogs;
 }
 
 function DialogModal({ dialog }: { dialog: OpenDialog }): ReactNode {
@@ -53,13 +76,7 @@ function DialogModal({ dialog }: { dialog: OpenDialog }): ReactNode {
       <FadeInView style={styles.scrim}>
         <KeyboardSafeView>
           <View style={[styles.center, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-            <Pressable
-              aria-hidden
-              accessible={false}
-              tabIndex={-1}
-              onPress={dialog.dismiss}
-              style={StyleSheet.absoluteFill}
-            />
+            <Backdrop onPress={dialog.dismiss} />
             <View key={dialog.id} onAccessibilityEscape={dialog.dismiss} style={styles.dialog}>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
@@ -81,6 +98,13 @@ function DialogModal({ dialog }: { dialog: OpenDialog }): ReactNode {
 /** Shows the latest open dialog. All dialogs share one `Modal`, because iOS presents only one. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [dialogs, setDialogs] = useState<OpenDialog[]>([]);
+  // Read through a ref, so that opening a dialog does not change the context value.
+  const dialogsRef = useRef(dialogs);
+  useEffect(() => {
+    dialogsRef.current = dialogs;
+  }, [dialogs]);
+
+  const dismissDialogs = (): void => dialogsRef.current.forEach((dialog) => dialog.dismiss());
 
   const showDialog: ShowDialog = (title, renderContent) =>
     new Promise((resolve) => {
@@ -94,10 +118,14 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
     });
 
   const topDialog = dialogs.at(-1);
+  // iOS may refuse to present a `Modal` while it dismisses another. There a closed dialog stays for
+  // one more render, so that a dialog that follows it at once reuses the `Modal`.
+  const closingDialog = useDeferredValue(Platform.OS === 'ios' ? topDialog : undefined);
+  const shownDialog = topDialog ?? closingDialog;
   return (
-    <DialogContext value={showDialog}>
+    <DialogContext value={{ showDialog, dismissDialogs }}>
       {children}
-      {topDialog && <DialogModal dialog={topDialog} />}
+      {shownDialog && <DialogModal dialog={shownDialog} />}
     </DialogContext>
   );
 }

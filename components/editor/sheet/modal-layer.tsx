@@ -27,6 +27,8 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
     <View
       role="dialog"
       aria-label={label}
+      // A flattened view does not receive the escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}
     >
