@@ -22,11 +22,11 @@ const FILE = 'Task,Due,Group\nPay rent,2027-01-31,Home\nCall bank,in 5 days,home
 function runImport(
   snapshot: ListSnapshot,
   text: string,
-  undatedDate = IMPORT_TODAY,
+  { undatedDate = IMPORT_TODAY, now = NOW } = {},
 ): { change: ImportChange; list: ListSnapshot } {
   const { entries } = planImport(snapshot, parseText(text));
   const preparedTasks = entries.map((entry) => prepareTask(entry, undatedDate));
-  const change = buildImportChange(snapshot, preparedTasks, { now: NOW, createId: randomUUID });
+  const change = buildImportChange(snapshot, preparedTasks, { now, createId: randomUUID });
   return { change, list: snapshot.mergeChanges(change) };
 }
 
@@ -47,7 +47,7 @@ test('keeps the order of the file among tasks that tie', () => {
 });
 
 test('gives the chosen date to undated tasks only', () => {
-  const { change } = runImport(ListSnapshot.EMPTY, FILE, '2027-06-01');
+  const { change } = runImport(ListSnapshot.EMPTY, FILE, { undatedDate: '2027-06-01' });
 
   expect(change.tasks.map((task) => task.dueDate)).toEqual([
     '2027-01-31',
@@ -55,6 +55,24 @@ test('gives the chosen date to undated tasks only', () => {
     '2027-06-01',
     '2027-06-01',
   ]);
+});
+
+test('keeps an edit when a device that has not synced yet imports the same file later', () => {
+  const [task] = runImport(ListSnapshot.EMPTY, FILE).change.tasks;
+  const editedTask = editTask(task, { notes: 'Standing order' }, NOW + 1000);
+
+  const { list } = runImport(ListSnapshot.EMPTY, FILE, { now: NOW + 2000 });
+
+  expect(list.mergeChanges({ tasks: [editedTask] }).getTask(task.id)?.notes).toBe('Standing order');
+});
+
+test('replaces the values of an undone import that the server still holds', () => {
+  const first = runImport(ListSnapshot.EMPTY, 'Task\nTidy', { undatedDate: '2027-06-01' });
+  const undoneList = first.list.mergeChanges(undoImport(first.list, first.change, NOW));
+
+  const { change } = runImport(undoneList, 'Task\nTidy', { undatedDate: '2027-02-01' });
+
+  expect(first.list.mergeChanges(change).tasks).toMatchObject([{ dueDate: '2027-02-01' }]);
 });
 
 test('creates one group for names that differ in case', () => {

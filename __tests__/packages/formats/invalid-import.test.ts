@@ -16,6 +16,7 @@ test.each([
   ['malformedJson', '{"kind":"tasks#taskLists","items":['],
   ['malformedJson', '{"kind":"tasks#taskLists","items":[{"items":7}]}'],
   ['malformedCalendar', 'BEGIN:VCALENDAR\nBEGIN:VTODO\nSUMMARY:A'],
+  ['malformedCalendar', `BEGIN:VCALENDAR\nX${'\n ;A=b'.repeat(10_001)}:a\nEND:VCALENDAR`],
   ['unexpectedBackup', writeBackup(ListSnapshot.EMPTY, preferencesSchema.parse({}), 0)],
 ])('refuses a file with %s (%#)', (code, text) => {
   expect(catchFileError(() => parseText(text))?.code).toBe(code);
@@ -29,8 +30,11 @@ test('names the row of an unclosed quotation mark', () => {
 
 test.each([
   ['tooManyTasks', 50_000, `Task\n${'A\n'.repeat(100_002)}`],
+  ['tooManyValues', 2_000_000, `Task,Due\n${'A,'.repeat(2_000_000)}`],
+  ['tooManyValues', 2_000_000, `[${'{},'.repeat(2_000_000)}{}]`],
+  ['tooManyValues', 2_000_000, `BEGIN:VCALENDAR${'\nA:'.repeat(2_000_001)}`],
   ['fileTooLarge', 50, 'A'.repeat(50 * 1024 * 1024 + 1)],
-])('names the limit of %s: %d', (code, limit, text) => {
+])('names the limit of %s: %d (%#)', (code, limit, text) => {
   expect(catchFileError(() => parseText(text))).toMatchObject({ code, details: { limit } });
 });
 

@@ -9,6 +9,7 @@ export type FileErrorCode =
   | 'unknownFormat'
   | 'noTasks'
   | 'tooManyTasks'
+  | 'tooManyValues'
   | 'malformedCsv'
   | 'malformedJson'
   | 'malformedCalendar'
@@ -23,7 +24,7 @@ export interface FileErrorDetails {
   rowNumber?: number;
   /** The text that caused the error. */
   value?: string;
-  /** Megabytes for `fileTooLarge`, tasks for `tooManyTasks`. */
+  /** Megabytes for `fileTooLarge`, a count for `tooManyTasks` and `tooManyValues`. */
   limit?: number;
   /** For `ambiguousDateOrder`: the date that `value` means in each order. */
   candidateDates?: Record<DateOrder, CalendarDate>;

@@ -9,6 +9,7 @@ import {
   type ListSnapshot,
   resolveGroupName,
   type Task,
+  TASK_MERGE_UNITS,
 } from '@tickover/domain';
 
 import { memoize } from '../memoize';
@@ -24,6 +25,12 @@ export interface ImportChange extends ChangeSet {
   tasks: Task[];
   groups: Group[];
 }
+
+// A task has the same ID in every import of its file. With stamp 0, an import on a device that has
+// not synced yet loses to every edit of an earlier import.
+const IMPORTED_FIELD_STAMPS = Object.fromEntries(
+  Object.keys(TASK_MERGE_UNITS).map((unitName) => [unitName, 0]),
+);
 
 /** Validation is the slow part of an import, so a caller can run it in batches and show progress. */
 export function prepareTask(
@@ -61,6 +68,8 @@ export function buildImportChange(
       createdAt: formatStamp(now - preparedTasks.length + index),
       // Later than the tombstone that an undone import of the same file left.
       updatedAt: formatStamp(getNextStamp(now, snapshot.taskRows.get(task.id))),
+      // After an undone import, the new values must win against a copy that still has the old ones.
+      ...(!snapshot.taskRows.has(task.id) && { fieldUpdatedAt: IMPORTED_FIELD_STAMPS }),
     }));
   return { tasks, groups: groups.slice(snapshot.groups.length) };
 }

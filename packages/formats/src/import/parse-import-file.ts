@@ -1,4 +1,4 @@
-import { MAX_TASK_COUNT } from '@tickover/domain';
+import { countJsonValues, MAX_TASK_COUNT } from '@tickover/domain';
 import CRC32 from 'crc-32';
 import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 
@@ -20,6 +20,7 @@ import { countSpreadsheetColumns } from './readers/spreadsheet-columns';
 import { readTickTick, TICKTICK_COLUMNS } from './readers/ticktick';
 import { readTodoist, TODOIST_COLUMNS } from './readers/todoist';
 import type { SourceFile, SourceRecord } from './source-record';
+import { assertValueCount } from './value-limit';
 
 // Part of the stored format: a change would let files that were imported before be added again.
 const IMPORT_NAMESPACE = parseUuid('b3f0a7c4-6d1e-4f58-8c29-5e7a9d04b1c6');
@@ -52,6 +53,7 @@ function readCsv(text: string, options: ImportOptions): SourceFile | null {
 }
 
 function parseJson(text: string): unknown {
+  assertValueCount(countJsonValues(text));
   try {
     return JSON.parse(text);
   } catch (error) {

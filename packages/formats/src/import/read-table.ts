@@ -2,6 +2,7 @@ import { MAX_TASK_COUNT } from '@tickover/domain';
 import Papa from 'papaparse';
 
 import { FileError } from '../file-error';
+import { assertValueCount, countCharacters } from './value-limit';
 import { normalizeName } from './values/vocabulary';
 
 export interface TableRow {
@@ -13,6 +14,8 @@ export interface Table {
   header: TableRow;
   /** The header's cells after `normalizeName`. */
   columnNames: string[];
+  /** The first column with each of `columnNames`. */
+  columnIndexes: ReadonlyMap<string, number>;
   /** The rows below the header, less blank rows and repetitions of the header. */
   rows: TableRow[];
 }
@@ -65,8 +68,11 @@ function findHeader(text: string, scoreHeader: HeaderScorer): TableLayout | null
 }
 
 function readRows(text: string, { delimiter, newline, headerRowNumber }: TableLayout): TableRow[] {
+  // papaparse keeps an error for each misplaced quotation mark until the row ends.
+  assertValueCount(countCharacters(text, '"') / 2);
   const rows: TableRow[] = [];
   let rowNumber = 0;
+  let cellCount = 0;
   Papa.parse<string[]>(text, {
     delimiter,
     newline,
@@ -82,6 +88,8 @@ function readRows(text: string, { delimiter, newline, headerRowNumber }: TableLa
       }
       if (data.every((cell) => cell.trim() === '')) return;
       if (rows.length > MAX_ROW_COUNT) throw createTooManyTasksError();
+      cellCount += data.length;
+      assertValueCount(cellCount);
       const cells = newline === '\r' ? data.map((cell) => cell.replace(/\r/g, '\n')) : data;
       rows.push({ rowNumber, cells });
     },
@@ -96,22 +104,23 @@ export function readTable(text: string, scoreHeader: HeaderScorer): Table | null
 
   const [header, ...rows] = readRows(text, layout);
   const columnNames = header.cells.map(normalizeName);
+  const columnIndexes = new Map(columnNames.map((name, index) => [name, index] as const).reverse());
   if (columnNames.length === 1) {
     // A file with one column has no delimiter, so a comma in it is text.
     const joinCells = (row: TableRow): TableRow => ({
       ...row,
       cells: [row.cells.join(layout.delimiter)],
     });
-    return { header, columnNames, rows: rows.map(joinCells) };
+    return { header, columnNames, columnIndexes, rows: rows.map(joinCells) };
   }
   const isHeader = ({ cells }: TableRow): boolean =>
     header.cells.every((name, index) => cells[index] === name);
-  return { header, columnNames, rows: rows.filter((row) => !isHeader(row)) };
+  return { header, columnNames, columnIndexes, rows: rows.filter((row) => !isHeader(row)) };
 }
 
 /** Returns the trimmed cell, or an empty string when the table or the row lacks the column. */
 export function getCell(table: Table, row: TableRow, columnName: string): string {
-  return row.cells[table.columnNames.indexOf(columnName)]?.trim() ?? '';
+  return row.cells[table.columnIndexes.get(columnName) ?? -1]?.trim() ?? '';
 }
 
 /** Returns the text of the cells to the right of the last column. */

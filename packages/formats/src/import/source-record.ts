@@ -1,3 +1,5 @@
+import { MAX_DESCRIPTION_LENGTH } from '@tickover/domain';
+
 import type { ImportFormat, ImportWarning, NoteCode, SkipCode } from './import-types';
 import type { DateValue } from './values/date-value';
 import type { RepeatPattern } from './values/repeat-pattern';
@@ -34,4 +36,9 @@ export interface SourceFile {
 
 export function joinNonEmpty(parts: readonly (string | undefined)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
+}
+
+/** A list's name is copied to each of its tasks, which multiplies its size. */
+export function limitListName(name: string): string {
+  return name.slice(0, MAX_DESCRIPTION_LENGTH);
 }

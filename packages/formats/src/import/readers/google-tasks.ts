@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FileError } from '../../file-error';
 import type { ImportOptions } from '../import-types';
-import { joinNonEmpty, type SourceFile, type SourceRecord } from '../source-record';
+import { joinNonEmpty, limitListName, type SourceFile, type SourceRecord } from '../source-record';
 import { parseIsoDate } from '../values/date-value';
 import { googleScheduleSchema, readGoogleSchedule } from './google-schedule';
 
@@ -57,7 +57,7 @@ function readList(list: GoogleList, firstRowNumber: number, timeZone: string): S
   const records = (list.items ?? []).map((task, index) => {
     const record = {
       ...readTask(task, firstRowNumber + index, timeZone),
-      groupName: list.title ?? '',
+      groupName: limitListName(list.title ?? ''),
     };
     const seriesId = task.task_recurrence_id;
     if (seriesId && !record.isDone && !record.skipCode) {

@@ -8,7 +8,8 @@ import ICAL from 'ical.js';
 
 import { FileError } from '../../file-error';
 import type { ImportOptions } from '../import-types';
-import type { SourceFile, SourceRecord } from '../source-record';
+import { limitListName, type SourceFile, type SourceRecord } from '../source-record';
+import { assertValueCount, countCharacters } from '../value-limit';
 import { type DateValue, parseIsoDate } from '../values/date-value';
 import { convertRepeatPattern } from '../values/repeat-pattern';
 import { parseRrule } from '../values/rrule';
@@ -20,6 +21,16 @@ type Component = [name: string, properties: Property[], components: Component[]]
 /** Indexed by the iCalendar priority, in which 0 means none. */
 const PRIORITIES = [3, 1, 1, 2, 2, 3, 4, 4, 5, 5];
 
+/** ical.js searches the rest of a line for each of its parameters, which is quadratic. */
+const MAX_LINE_SEMICOLON_COUNT = 10_000;
+
+function assertSemicolonCounts(text: string): void {
+  const unfoldedLines = text.split(/\n(?![ \t])/);
+  if (unfoldedLines.some((line) => countCharacters(line, ';') > MAX_LINE_SEMICOLON_COUNT)) {
+    throw new Error(`a line has more than ${MAX_LINE_SEMICOLON_COUNT} semicolons`);
+  }
+}
+
 /** ical.js rejects a keyword with space after it. Space before a folded line is content. */
 function trimLineEnds(text: string): string {
   return text
@@ -29,8 +40,11 @@ function trimLineEnds(text: string): string {
 }
 
 function parseCalendars(text: string): Component[] {
+  assertValueCount(countCharacters(text, '\r\n;,'));
   try {
-    const parsed = ICAL.parse(trimLineEnds(text));
+    const trimmedText = trimLineEnds(text);
+    assertSemicolonCounts(trimmedText);
+    const parsed = ICAL.parse(trimmedText);
     return (typeof parsed[0] === 'string' ? [parsed] : parsed) as Component[];
   } catch (error) {
     throw new FileError('malformedCalendar', `iCalendar file is incomplete or invalid: ${error}`);
@@ -113,12 +127,12 @@ function readCalendar(
   timeZone: string,
 ): SourceRecord[] {
   const components = calendar[2].filter(([name]) => name !== 'vtimezone');
-  const groupName = getValue(calendar, 'x-wr-calname');
+  const groupName = limitListName(getValue(calendar, 'x-wr-calname'));
   const occurrenceTextsByUid = new Map<string, string[]>();
   for (const component of components) {
     const uid = getValue(component, 'uid');
     const occurrenceTexts = occurrenceTextsByUid.get(uid) ?? [];
-    occurrenceTexts.push(...getValues(component, 'recurrence-id'));
+    occurrenceTexts.push(getValue(component, 'recurrence-id'));
     occurrenceTextsByUid.set(uid, occurrenceTexts);
   }
 
@@ -129,9 +143,12 @@ function readCalendar(
     }
     const record = { ...readTodo(component, rowNumber, timeZone), groupName };
     if (!record.repeat || record.isDone) return record;
+    const uid = getValue(component, 'uid');
     const occurrences = getValues(component, 'exdate')
-      .concat(occurrenceTextsByUid.get(getValue(component, 'uid')) ?? [])
+      .concat(occurrenceTextsByUid.get(uid) ?? [])
       .flatMap((text) => parseDate(text, timeZone) ?? []);
+    // A UID has one series. Reading the occurrences again for each duplicate would be quadratic.
+    occurrenceTextsByUid.delete(uid);
     const start = parseDate(getValue(component, 'dtstart'), timeZone);
     return advanceSeries(record, { start, occurrences });
   });
