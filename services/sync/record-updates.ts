@@ -1,6 +1,6 @@
 // The changes that syncing makes to one stored record. Each returns null for no change.
 
-import { clampStamps, type StampedRow } from '@tickover/domain';
+import { clampStamps, getLatestStamp, type StampedRow } from '@tickover/domain';
 
 import type { StoredRecord } from '../repository/stored-list';
 
@@ -33,6 +33,9 @@ export function mergePulledRow<Row extends StampedRow>(
     return acknowledgeRecord(record, record.row, mergeRows);
   }
   if (!record?.isPending) return { row: pulledRow, isPending: false };
+
+  // The server's clock has been set back. It lowers such stamps when it merges the pending row.
+  if (getLatestStamp(pulledRow) > maxStamp) return null;
 
   // Clamping comes first so that this merge has the same result as the server's.
   const row = mergeRows(pulledRow, clampStamps(record.row, maxStamp));

@@ -42,11 +42,13 @@ export async function mergeGroups(
   transaction: Database,
   ownerId: string,
   pushedRows: GroupRow[],
+  now: number,
 ): Promise<GroupRow[]> {
   const changes = await mergePushedRows(
     pushedRows,
     (ids) => findGroupRows(transaction, ownerId, ids),
     mergeGroupRows,
+    now,
   );
   if (changes.length === 0) return [];
 

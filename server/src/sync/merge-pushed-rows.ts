@@ -1,5 +1,6 @@
 import { ApiError } from '../http/api-error';
 import type { SyncedRow } from '../repositories/row-json';
+import { repairFutureStamps } from './future-stamps';
 import { splitIntoBatches } from './split-into-batches';
 
 export interface RowChange<Row extends SyncedRow> {
@@ -15,11 +16,12 @@ export async function mergePushedRows<Row extends SyncedRow>(
   pushedRows: Row[],
   findStoredRows: (ids: string[]) => Promise<Row[]>,
   mergeRows: (current: Row | undefined, incoming: Row) => Row,
+  now: number,
 ): Promise<RowChange<Row>[]> {
   const changes: RowChange<Row>[] = [];
   for (const batch of splitIntoBatches(pushedRows)) {
     const storedRows = await findStoredRows(batch.map((row) => row.id));
-    const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+    const storedRowsById = new Map(storedRows.map((row) => [row.id, repairFutureStamps(row, now)]));
 
     for (const pushedRow of batch) {
       const storedRow = storedRowsById.get(pushedRow.id);

@@ -35,11 +35,13 @@ export async function mergeTasks(
   transaction: Database,
   account: Account,
   { pushedRows, changedGroups }: { pushedRows: TaskRow[]; changedGroups: GroupRow[] },
+  now: number,
 ): Promise<{ rows: TaskRow[]; liveTaskCount: number }> {
   const changes = await mergePushedRows(
     pushedRows,
     (ids) => findTaskRows(transaction, account.id, ids),
     mergeTaskRows,
+    now,
   );
   const liveTaskCount = countLiveRows(changes, {
     fieldName: 'tasks',

@@ -5,6 +5,7 @@ import { createUnauthorizedError } from '../auth/authenticate';
 import { lockAccount, updateAccount } from '../repositories/accounts';
 import { upsertGroupRows } from '../repositories/groups';
 import { upsertTaskRows } from '../repositories/tasks';
+import { repairFutureStamps } from './future-stamps';
 import { mergeGroups } from './merge-groups';
 import { mergeTasks } from './merge-tasks';
 import { saveSettings } from './save-settings';
@@ -30,13 +31,18 @@ export async function pushChanges(
     let nextRevision = firstRevision;
 
     // Groups get the lower revisions, so a paged pull has a group before its tasks.
-    const changedGroups = await mergeGroups(transaction, ownerId, push.groups);
+    const changedGroups = await mergeGroups(transaction, ownerId, push.groups, now);
     for (const batch of splitIntoBatches(changedGroups)) {
       await upsertGroupRows(transaction, ownerId, batch, nextRevision);
       nextRevision += batch.length;
     }
 
-    const tasks = await mergeTasks(transaction, account, { pushedRows: push.tasks, changedGroups });
+    const tasks = await mergeTasks(
+      transaction,
+      account,
+      { pushedRows: push.tasks, changedGroups },
+      now,
+    );
     for (const batch of splitIntoBatches(tasks.rows)) {
       await upsertTaskRows(transaction, ownerId, batch, nextRevision);
       nextRevision += batch.length;
@@ -49,7 +55,8 @@ export async function pushChanges(
       });
     }
     if (push.profile) {
-      await saveSettings(transaction, account, mergeProfiles(account.settings, push.profile), now);
+      const settings = mergeProfiles(repairFutureStamps(account.settings, now), push.profile);
+      await saveSettings(transaction, account, settings, now);
     }
   });
 }

@@ -1,13 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
 import {
-  getLatestStamp,
   groupRowSchema,
   MAX_STAMP_LEAD_MS,
   MAX_TASK_COUNT,
   type PushRequest,
   pushRequestSchema,
-  type StampedRow,
   taskRowSchema,
 } from '@tickover/domain';
 import { z } from 'zod';
@@ -15,6 +13,7 @@ import { z } from 'zod';
 import { ApiError } from '../http/api-error';
 import { describeZodError } from '../http/validation';
 import type { SyncedRow } from '../repositories/row-json';
+import { hasFutureStamp } from './future-stamps';
 import { BATCH_SIZE } from './split-into-batches';
 
 /** Validation stops here. The client finds any other invalid rows with its next push. */
@@ -34,10 +33,6 @@ export type PushEnvelope = z.output<typeof pushEnvelopeSchema>;
 interface InvalidRow {
   id: string;
   problem: string;
-}
-
-function hasFutureStamp(row: StampedRow, now: number): boolean {
-  return getLatestStamp(row) > now + MAX_STAMP_LEAD_MS;
 }
 
 /** A row with no ID cannot be listed in `invalidIds`, so it makes the whole request invalid. */
