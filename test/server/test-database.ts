@@ -25,6 +25,14 @@ async function runAdminStatement(statement: string): Promise<void> {
   }
 }
 
+// `drop database ... with (force)` fails for an ordinary user while autovacuum is connected.
+async function dropDatabase(name: string): Promise<void> {
+  await runAdminStatement(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and usename = current_user`);
+  await runAdminStatement(`drop database ${name}`);
+}
+
 /** Creates an empty database on the server at `DATABASE_URL`. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `tickover_test_${randomUUID().replaceAll('-', '')}`;
@@ -32,5 +40,5 @@ export async function createTestDatabase(): Promise<TestDatabase> {
 
   const url = new URL(DATABASE_URL);
   url.pathname = name;
-  return { url: url.href, drop: () => runAdminStatement(`drop database ${name} with (force)`) };
+  return { url: url.href, drop: () => dropDatabase(name) };
 }
