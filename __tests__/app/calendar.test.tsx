@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildGroup, buildTask, buildTasks } from '@/test/builders/rows';
 import { createFakeServices } from '@/test/fakes/fake-services';
+import { pickDate } from '@/test/pick-date';
 import { flushUpdates, pressControl, renderApp, type RenderedApp } from '@/test/render-app';
 
 async function openCalendar(options?: Parameters<typeof renderApp>[0]): Promise<RenderedApp> {
@@ -28,6 +29,25 @@ test('acceptance check 8: a day opens its list, and Add pre-fills its date', asy
   await pressControl('Add');
 
   expect(await screen.findByText('Thu 14 Jan 2027')).toBeOnTheScreen();
+});
+
+test('"Move all on this date" moves the tasks of that day, hidden ones included', async () => {
+  const tasks = [
+    buildTask({ dueDate: '2027-01-14' }),
+    buildTask({ dueDate: '2027-01-14', done: true }),
+    buildTask({ dueDate: '2027-01-15' }),
+  ];
+  const app = await openCalendar({ tasks, settings: { hideDone: true } });
+  await pressControl('Thursday 14 January 2027, 1 task');
+
+  await pickDate('Move all on this date', '2027-01-20');
+  await pressControl('Move');
+
+  expect(app.getTasks().map((task) => task.dueDate)).toEqual([
+    '2027-01-15',
+    '2027-01-20',
+    '2027-01-20',
+  ]);
 });
 
 describe('day cells', () => {

@@ -56,7 +56,7 @@ export function CalendarView(): ReactNode {
       contentContainerStyle={[styles.content, isWide && styles.wideContent]}
     >
       <View style={isWide && styles.wideMonthColumn}>
-        <PaperPage style={styles.monthPage}>
+        <PaperPage style={[styles.monthPage, isWide && styles.wideMonthPage]}>
           <MonthHeader
             monthStart={monthStart}
             onChangeMonth={changeMonth}
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: SPACING.sm },
   wideContent: { flexDirection: 'row', paddingBottom: SPACING.xl },
   monthPage: { marginHorizontal: SPACING.sm },
+  wideMonthPage: { flexGrow: 1 },
   wideMonthColumn: { flex: 1 },
   dayColumn: { flexGrow: 1 },
   wideDayColumn: { width: '50%', maxWidth: CALENDAR_SIZE.wideDayPanelWidth },

@@ -14,6 +14,7 @@ import type { CalendarDay } from './use-calendar-days';
 
 interface DayCellProps extends CalendarDay {
   isSelected: boolean;
+  minHeight: number;
   onPress: (date: CalendarDate) => void;
 }
 
@@ -25,17 +26,22 @@ export const DayCell = memo(function DayCell({
   hasForecast,
   isToday,
   isSelected,
+  minHeight,
   onPress,
 }: DayCellProps): ReactNode {
   const styles = useStyles();
-  const { fontScale, isWide } = useTheme();
+  const { fontScale } = useTheme();
   const circleSize = CALENDAR_SIZE.dayCircle * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
 
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress(date)}
-      style={[styles.cell, isWide && styles.wideCell]}
+      style={[
+        styles.cell,
+        { minHeight },
+        minHeight >= CALENDAR_SIZE.tabletDayCell && styles.tallCell,
+      ]}
     >
       <View
         style={[
@@ -76,11 +82,10 @@ const useStyles = createStyleHook((colors) => ({
     flexGrow: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
-    minHeight: CALENDAR_SIZE.dayCell,
     paddingVertical: SPACING.xxs,
     borderRadius: RADIUS.page,
   },
-  wideCell: { minHeight: CALENDAR_SIZE.wideDayCell, gap: SPACING.xs, paddingTop: SPACING.md },
+  tallCell: { gap: SPACING.xs, paddingTop: SPACING.md },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
   selectedCircle: { borderWidth: BORDER.medium, borderColor: colors.accent },
   todayCircle: { backgroundColor: colors.accent },

@@ -102,7 +102,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
 
 const useStyles = createStyleHook((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
-  wideStrip: { marginHorizontal: SPACING.sm },
+  wideStrip: { marginHorizontal: SPACING.sm, marginBottom: -SPACING.sm },
   days: { gap: CALENDAR_SIZE.stripGap, padding: SPACING.sm },
   day: {
     minHeight: CALENDAR_SIZE.stripDay,

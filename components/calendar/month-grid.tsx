@@ -14,6 +14,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { DayCell } from './day-cell';
 import type { CalendarDay } from './use-calendar-days';
+import { useDayCellHeight } from './use-day-cell-height';
 
 interface MonthGridProps {
   /** Every day of the month, in order. */
@@ -24,14 +25,19 @@ interface MonthGridProps {
 }
 
 // The library creates the day components, so their data reaches them through a context.
-const MonthContext = createContext<MonthGridProps | null>(null);
+const MonthContext = createContext<(MonthGridProps & { cellHeight: number }) | null>(null);
 
 function GridDay({ date }: { date?: DateData }): ReactNode {
   const month = use(MonthContext);
   if (!month || !date) return null;
   const day = month.days[date.day - 1];
   return (
-    <DayCell {...day} isSelected={day.date === month.selectedDate} onPress={month.onOpenDay} />
+    <DayCell
+      {...day}
+      minHeight={month.cellHeight}
+      isSelected={day.date === month.selectedDate}
+      onPress={month.onOpenDay}
+    />
   );
 }
 
@@ -78,6 +84,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
   const { days, onChangeMonth } = props;
   const { colors, isDark } = useTheme();
   const { firstWeekday } = useServices().getDeviceLocale();
+  const cellHeight = useDayCellHeight(days);
   const monthStart = days[0].date;
 
   // The library's own swipe works only with its own header, and also captures vertical drags.
@@ -93,7 +100,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
     });
 
   return (
-    <MonthContext value={props}>
+    <MonthContext value={{ ...props, cellHeight }}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false}>
           <Calendar

@@ -1,0 +1,21 @@
+import { DAYS_PER_WEEK, getWeekday } from '@tickover/domain';
+import { useWindowDimensions } from 'react-native';
+
+import { CALENDAR_SIZE } from '@/constants/calendar';
+import { useServices } from '@/hooks/use-services';
+import { useTheme } from '@/hooks/use-theme';
+
+import type { CalendarDay } from './use-calendar-days';
+
+/** The minimum height of a cell for the month of `days`. In the wide layout the weeks fill the window. */
+export function useDayCellHeight(days: CalendarDay[]): number {
+  const { width, height } = useWindowDimensions();
+  const { isWide } = useTheme();
+  const { firstWeekday } = useServices().getDeviceLocale();
+  const { dayCell, tabletDayCell, tabletMinSide, wideReservedHeight } = CALENDAR_SIZE;
+  if (!isWide) return Math.min(width, height) >= tabletMinSide ? tabletDayCell : dayCell;
+
+  const blankCount = (getWeekday(days[0].date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekCount = Math.ceil((blankCount + days.length) / DAYS_PER_WEEK);
+  return Math.max(dayCell, Math.floor((height - wideReservedHeight) / weekCount));
+}
