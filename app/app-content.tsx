@@ -10,12 +10,14 @@ import { deferComponent } from './defer-component';
 import { FailureScreen } from './failure-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import type { Runtime } from './start-runtime';
+import { useBackAsEscape } from './use-back-as-escape';
 import { useSaveErrorToast } from './use-save-error-toast';
 
 const EditorHost = deferComponent('EditorHost');
 
 function NavigatorAndEditor(): ReactNode {
   const isEditorOpen = useStore(useStores().editorStore, (state) => state.request !== null);
+  useBackAsEscape(isEditorOpen);
   return (
     <>
       <InertView isInert={isEditorOpen}>

@@ -12,10 +12,12 @@ function focusSibling(element: HTMLElement, step: number): void {
   siblings.at((siblings.indexOf(element) + step) % siblings.length)?.focus();
 }
 
-// react-native-web gives these roles only the Enter key.
+// react-native-web gives these roles only the Enter key, and a link in text no key.
 function handleKeyDown(event: KeyboardEvent): void {
   const { target, key } = event;
-  if (!(target instanceof HTMLElement) || !SPACE_ACTIVATED_ROLES.has(target.role ?? '')) return;
+  if (!(target instanceof HTMLElement)) return;
+  if (key === 'Enter' && target.role === 'link') target.click();
+  if (!SPACE_ACTIVATED_ROLES.has(target.role ?? '')) return;
   const step = ARROW_KEY_STEPS[key];
   if (key === ' ') {
     event.preventDefault();

@@ -84,6 +84,17 @@ test('with Hide Done, a ticked row collapses and leaves the page', async ({ app,
   await expect(page.getByTestId('task-row')).toHaveText([/Task 2/]);
 });
 
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`with Hide Done, a double tap ticks one task (${reducedMotion})`, async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion });
+    await app.openDeviceList({ tasks: buildTasks(2), settings: { hideDone: true } });
+
+    await page.getByRole('checkbox', { name: 'Done: Task 1' }).dblclick({ delay: 40 });
+
+    await expect(page.getByTestId('task-row')).toHaveText([/Task 2/]);
+  });
+}
+
 test('a swipe to the right completes a task without opening it', async ({ app, page }) => {
   await app.openDeviceList({ tasks: [buildTask()] });
 

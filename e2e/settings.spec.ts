@@ -48,6 +48,25 @@ test('a new reminder time keeps its local hour in summer time', async ({ app, pa
     .toMatchObject([{ fireAt: Date.parse('2027-07-01T18:30+01:00') }]);
 });
 
+test.describe('after a move to another time zone', () => {
+  // Chromium accepts a time zone override from only one client.
+  test.use({ timezoneId: '' });
+
+  test('the reminder keeps its local time and the task its date', async ({ app, page }) => {
+    await app.openDeviceList({ tasks: [buildTask({ dueDate: '2027-01-20' })] });
+    await expect.poll(() => getPendingNotifications(page)).toHaveLength(1);
+    const session = await page.context().newCDPSession(page);
+
+    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Tokyo' });
+    await page.clock.fastForward('01:00');
+
+    await expect
+      .poll(() => getPendingNotifications(page))
+      .toMatchObject([{ fireAt: Date.parse('2027-01-19T09:00+09:00') }]);
+    await expect(page.getByTestId('task-row')).toContainText('Wed 20 Jan');
+  });
+});
+
 test('the Done action ticks the task and schedules its successor', async ({ app, page }) => {
   await app.openDeviceList({ tasks: [rent] });
   await expect.poll(() => getPendingNotifications(page)).toHaveLength(1);

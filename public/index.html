@@ -21,6 +21,18 @@
       #root {
         display: flex;
       }
+      * {
+        scrollbar-width: thin;
+      }
+      /* Inside the control, where no scrolling or rounded parent clips it. */
+      :focus-visible {
+        outline-offset: -2px;
+      }
+      @media (hover: hover) {
+        :is([role='button'], [role='tab'], [role='radio']):not([tabindex='-1']):hover {
+          background-image: linear-gradient(rgb(128 128 128 / 10%) 0 0);
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1a1a1a;

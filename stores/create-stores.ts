@@ -29,9 +29,15 @@ export function createStores(services: Services, i18n: I18n): Stores {
   const editorStore = createEditorStore();
   const listStore = createListStore(services);
   const settingsStore = createSettingsStore(services);
+  const toastStore = createToastStore();
   const todayStore = createTodayStore(services);
   const taskActions = createTaskActions(listStore, services);
   const dependencies = { services, listStore, settingsStore, todayStore };
+
+  // A toast's Undo would act on the next list, which can hold a copy of the task with the same ID.
+  listStore.subscribe((state, previousState) => {
+    if (state.repository !== previousState.repository) toastStore.getState().hideToast();
+  });
 
   function openTask(taskId: string): void {
     editorStore.getState().openEditor({ kind: 'edit', taskId, orderedTasks: [{ id: taskId }] });
@@ -43,7 +49,7 @@ export function createStores(services: Services, i18n: I18n): Stores {
     listStore,
     reminderStore: createReminderStore({ ...dependencies, taskActions, i18n, openTask }),
     settingsStore,
-    toastStore: createToastStore(),
+    toastStore,
     todayStore,
     groupActions: createGroupActions(listStore, services),
     taskActions,

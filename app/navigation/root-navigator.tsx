@@ -5,12 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useDismissDialogs } from '@/components/ui/dialog-provider';
 import type { RootStackParams } from '@/hooks/use-app-navigation';
 import { useStores } from '@/hooks/use-stores';
 import { useTheme } from '@/hooks/use-theme';
 
 import { deferComponent } from '../defer-component';
 import { FirstRunScreen } from '../screens/first-run-screen';
+import { getDocumentTitle } from './document-title';
+import { EDGE_SWIPE_OPTIONS } from './edge-swipe-options';
 import { LINKING } from './linking';
 import { TabNavigator } from './tab-navigator';
 
@@ -27,24 +30,29 @@ export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const status = useStore(useStores().accountStore, (state) => state.status);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
-  const appName = t('common.appName');
+  const dismissDialogs = useDismissDialogs();
 
   return (
     <NavigationContainer
       linking={LINKING}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-      documentTitle={{
-        formatter: (options) => (options?.title ? `${options.title} – ${appName}` : appName),
-      }}
       onReady={hideSplashScreen}
+      onStateChange={dismissDialogs}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        // A link that was opened while signed out is followed after the sign-in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: getDocumentTitle(route.name, t),
+        })}
+      >
         {status === 'firstRun' && <Stack.Screen name="FirstRun" component={FirstRunScreen} />}
         {status !== 'firstRun' && status !== 'signedOut' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="NotePad" component={NotePadScreen} />
-            <Stack.Screen name="Map" component={MapScreen} />
+            <Stack.Screen name="Map" component={MapScreen} options={EDGE_SWIPE_OPTIONS} />
           </>
         )}
         {status !== 'web' && status !== 'starting' && (

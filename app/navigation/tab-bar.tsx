@@ -11,7 +11,7 @@ import { BORDER, RADIUS, SIZE, SPACING } from '@/constants/layout';
 import type { TabParams } from '@/hooks/use-app-navigation';
 import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
-export const TAB_DEFINITIONS = {
+const TAB_DEFINITIONS = {
   List: { labelKey: 'common.tabs.list', icon: 'list' },
   CalendarTab: { labelKey: 'common.tabs.calendar', icon: 'calendar' },
   BulkTools: { labelKey: 'common.tabs.bulkTools', icon: 'layers' },

@@ -10,7 +10,9 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { deferComponent } from '../defer-component';
 import { ListScreen } from '../screens/list-screen';
-import { TAB_DEFINITIONS, TabBar } from './tab-bar';
+import { getDocumentTitle } from './document-title';
+import { ScreenFocusScope } from './screen-focus-scope';
+import { TabBar } from './tab-bar';
 
 const BulkToolsScreen = deferComponent('BulkToolsScreen');
 const CalendarNavigator = deferComponent('CalendarNavigator');
@@ -46,11 +48,15 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => (
+        <ScreenFocusScope>
+          <TabScene>{children}</TabScene>
+        </ScreenFocusScope>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarPosition: isWide ? 'left' : 'bottom',
-        title: t(TAB_DEFINITIONS[route.name].labelKey),
+        title: getDocumentTitle(route.name, t),
       })}
     >
       <Tabs.Screen name="List" component={ListScreen} />

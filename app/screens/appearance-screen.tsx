@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguageCommand } from '@/components/settings/use-language-command';
 import { OptionList } from '@/components/ui/option-list';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { Section } from '@/components/ui/section';
@@ -16,6 +17,7 @@ export function AppearanceScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateSettings = useUpdateSettings();
+  const chooseLanguage = useLanguageCommand();
   const theme = useSetting('theme');
   const textSize = useSetting('textSize');
   const language = useSetting('language');
@@ -66,7 +68,7 @@ export function AppearanceScreen(): ReactNode {
                   : LANGUAGE_NAMES[value],
             }))}
             selectedValue={language}
-            onSelect={(value) => void updateSettings({ language: value })}
+            onSelect={(value) => void chooseLanguage(value)}
           />
         </View>
       </Section>

@@ -1,16 +1,7 @@
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { TransferLayout } from '@/components/transfer/transfer-layout';
-import { LazyContent } from '@/components/ui/lazy-content';
-
-const BackupView = lazy(async () => ({
-  default: (await import('@/components/transfer/transfer-views')).BackupView,
-}));
+import { LazyTransferView } from '@/components/transfer/lazy-transfer-view';
 
 export function BackupScreen(): ReactNode {
-  return (
-    <LazyContent placeholder={<TransferLayout screenName="backup" />}>
-      <BackupView />
-    </LazyContent>
-  );
+  return <LazyTransferView screenName="backup" />;
 }

@@ -1,16 +1,7 @@
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { TransferLayout } from '@/components/transfer/transfer-layout';
-import { LazyContent } from '@/components/ui/lazy-content';
-
-const ImportView = lazy(async () => ({
-  default: (await import('@/components/transfer/transfer-views')).ImportView,
-}));
+import { LazyTransferView } from '@/components/transfer/lazy-transfer-view';
 
 export function ImportScreen(): ReactNode {
-  return (
-    <LazyContent placeholder={<TransferLayout screenName="import" />}>
-      <ImportView />
-    </LazyContent>
-  );
+  return <LazyTransferView screenName="import" />;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type RowHandlers, TaskRow } from '@/components/task-row/task-row';
 import { SIZE } from '@/constants/layout';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 import { CollapsingRow } from './collapsing-row';
 import { EmptyPage } from './empty-page';
@@ -32,6 +33,7 @@ interface PageRowsProps {
 /** The scrolling part of the page: its rows, then empty ruled lines to the end of the paper. */
 export function PageRows(props: PageRowsProps): ReactNode {
   const { snapshot, pageTasks, pageIndex, queryKey, handlers, selectedIds, emptyState } = props;
+  const isMotionReduced = useReducedMotion();
   const [height, setHeight] = useState(0);
   const rows = useDepartingRows(pageTasks, `${queryKey} ${pageIndex}`, (id) =>
     snapshot.getTask(id),
@@ -46,7 +48,10 @@ export function PageRows(props: PageRowsProps): ReactNode {
         isSelected={selectedIds?.has(task.id)}
       />
     );
-    return isDeparting ? <CollapsingRow>{row}</CollapsingRow> : row;
+    if (!isDeparting) return row;
+    if (!isMotionReduced) return <CollapsingRow>{row}</CollapsingRow>;
+    // The row stays for the same time, or the second tap of a double tap would tick the next task.
+    return <View style={styles.stillRow}>{row}</View>;
   }
 
   const footer =
@@ -74,4 +79,4 @@ export function PageRows(props: PageRowsProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({ container: { flex: 1 }, stillRow: { pointerEvents: 'none' } });

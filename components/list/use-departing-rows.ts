@@ -2,11 +2,10 @@ import type { Task } from '@tickover/domain';
 import { useEffect, useState } from 'react';
 
 import { DURATION_MS } from '@/constants/motion';
-import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 export interface PageRow {
   task: Task;
-  /** True while the row of a task that Hide Done has just hidden collapses. */
+  /** True while the row of a task that Hide Done has just hidden is still shown. */
   isDeparting: boolean;
 }
 
@@ -21,7 +20,6 @@ export function useDepartingRows(
   pageKey: string,
   getTask: (taskId: string) => Task | undefined,
 ): PageRow[] {
-  const isMotionReduced = useReducedMotion();
   const [previous, setPrevious] = useState({ pageTasks, pageKey });
   const [departures, setDepartures] = useState<Departure[]>([]);
   const isOnPage = (taskId: string): boolean => pageTasks.some((task) => task.id === taskId);
@@ -35,7 +33,7 @@ export function useDepartingRows(
       return task?.done && !previousTask.done && !isOnPage(task.id) ? { task, rowIndex } : [];
     });
     setPrevious({ pageTasks, pageKey });
-    setDepartures(previous.pageKey === pageKey && !isMotionReduced ? newDepartures : []);
+    setDepartures(previous.pageKey === pageKey ? newDepartures : []);
   }
 
   useEffect(() => {

@@ -2,12 +2,13 @@ import { type ReactNode, useEffect, useRef } from 'react';
 
 import type { InertViewProps } from './inert-view';
 
-/** Keeps focus out of its children while `isInert`, then returns it to where it was. */
+/** Keeps focus out of its children while `isInert`, then returns it unless it is elsewhere. */
 export function InertView({ isInert, children }: InertViewProps): ReactNode {
   const lastFocusedElement = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (!isInert) lastFocusedElement.current?.focus({ preventScroll: true });
+    const isFocusLost = document.activeElement === document.body;
+    if (!isInert && isFocusLost) lastFocusedElement.current?.focus({ preventScroll: true });
   }, [isInert]);
 
   return (

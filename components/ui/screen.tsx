@@ -8,8 +8,8 @@ import { useTheme } from '@/hooks/use-theme';
 
 interface ScreenProps {
   backgroundColor?: ColorName;
-  /** Content is centred at this width in a wider window. */
-  maxWidth?: keyof typeof MAX_WIDTH;
+  /** Content is centred at this width in a wider window. Null sets no limit. */
+  maxWidth?: keyof typeof MAX_WIDTH | null;
   children: ReactNode;
 }
 
@@ -33,7 +33,9 @@ export function Screen({
         paddingLeft: insets.left,
       }}
     >
-      <View style={[styles.content, { maxWidth: MAX_WIDTH[maxWidth] }]}>{children}</View>
+      <View style={[styles.content, maxWidth && { maxWidth: MAX_WIDTH[maxWidth] }]}>
+        {children}
+      </View>
     </View>
   );
 }

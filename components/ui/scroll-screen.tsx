@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
-import { type MAX_WIDTH, SPACING } from '@/constants/layout';
+import { MAX_WIDTH, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -29,16 +29,22 @@ export function ScrollScreen({
   children,
 }: ScrollScreenProps): ReactNode {
   const { isWide } = useTheme();
+  // The scroll view has the full width, so that it also scrolls from beside the column.
+  const columnStyle = [styles.column, { maxWidth: MAX_WIDTH[maxWidth] }];
   return (
-    <Screen maxWidth={maxWidth}>
+    <Screen maxWidth={null}>
       {isWide && <View style={styles.wideSpacer} />}
-      {onBack && <BackButton label={backLabel} onPress={onBack} />}
+      {onBack && (
+        <View style={columnStyle}>
+          <BackButton label={backLabel} onPress={onBack} />
+        </View>
+      )}
       {/* On iOS, automaticallyAdjustKeyboardInsets also scrolls to the focused field. */}
       <KeyboardSafeView isEnabled={Platform.OS === 'android'}>
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[columnStyle, styles.content]}
         >
           {title && (
             <View style={styles.header}>
@@ -60,6 +66,7 @@ export function ScrollScreen({
 }
 
 const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center' },
   wideSpacer: { height: SPACING.lg },
   content: {
     flexGrow: 1,

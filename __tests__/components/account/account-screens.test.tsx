@@ -166,6 +166,18 @@ describe('Storage', () => {
     expect(screen.getByRole('radio', { name: 'On this device' })).toBeChecked();
     expect(app.getTasks()).toMatchObject([{ description: 'On the web' }]);
   });
+
+  test("removes the Undo toast of the account's list", async () => {
+    await renderSettings();
+    await pressControl('List', 'tab');
+    await pressControl('Done: On the web', 'checkbox');
+    await pressControl('Settings', 'tab');
+
+    await pressControl('On this device', 'radio');
+    await pressControl(/^Copy 1 task/);
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
 });
 
 test('the offline bar shows until the connection returns', async () => {

@@ -36,6 +36,19 @@ test('acceptance check 1: a monthly task due 31 Jan 2025 recurs on 28 Feb 2025',
   ).toBeTruthy();
 });
 
+test('a task that is added beyond the page is confirmed, and opens from the toast', async () => {
+  await renderApp({ tasks: buildTasks(30) });
+  await pressControl('Add');
+  await typeText('Description', 'Renew passport');
+  await pickDate(/^Due date:/, '2030-05-10');
+  await pressControl('Save');
+  expect(screen.getByText('Task added for Fri 10 May 2030')).toBeOnTheScreen();
+
+  await pressControl('Open');
+
+  expect(screen.getByDisplayValue('Renew passport')).toBeOnTheScreen();
+});
+
 test('acceptance check 10: Next twice shows the third task and its weekday', async () => {
   const thirdTask = buildTask({ description: 'Task 3', dueDate: '2025-03-04' });
   await renderEditor([...buildTasks(2, { dueDate: '2025-03-03' }), thirdTask]);

@@ -12,6 +12,7 @@ import type { SaveError } from '@/stores/list-store';
 
 import type { SubmittedFields } from './submitted-fields';
 import { createDraft, createEmptyDraft, isDraftEmpty, type TaskDraft } from './task-draft';
+import { useAddedToast } from './use-added-toast';
 import { useDraftSaver } from './use-draft-saver';
 import { useRecognitionOptions } from './use-recognition-options';
 import { type TaskForm, useTaskForm } from './use-task-form';
@@ -31,6 +32,7 @@ export interface EditorSession {
   dismissEditor(): Promise<boolean>;
   /** Like `dismissEditor`, but saves nothing. */
   cancelEditor(): Promise<boolean>;
+  /** For a draft that has been saved, or a task that has been deleted. */
   closeEditor(): void;
   /** Replaces the draft, which must have been saved. */
   loadSubject(subject: EditorSubject): void;
@@ -47,6 +49,7 @@ export function useEditorSession(initialSubject: EditorSubject): EditorSession {
   const { editorStore, taskActions } = useStores();
   const { closeEditor, cancelQueuedRequest, queuedRequest } = useStore(editorStore);
   const { confirmAction } = useDialogs();
+  const showAddedToast = useAddedToast();
   const recognitionOptions = useRecognitionOptions(initialSubject.defaults?.dueDate);
   const form = useTaskForm(getInitialDraft(initialSubject), recognitionOptions);
   const saver = useDraftSaver(initialSubject.task);
@@ -88,12 +91,18 @@ export function useEditorSession(initialSubject: EditorSubject): EditorSession {
     return true;
   }
 
+  function closeSavedEditor(): void {
+    const taskId = saver.getTaskId();
+    if (isNewTask && taskId) showAddedToast(taskId);
+    closeEditor();
+  }
+
   function dismissEditor(): Promise<boolean> {
     return runExclusively(async () => {
       const fields = form.parseDraft();
       if (!fields) return discardDraft('invalid');
       if (!(await saver.saveFields(fields))) return discardDraft('failed');
-      closeEditor();
+      closeSavedEditor();
       return true;
     });
   }
@@ -121,7 +130,7 @@ export function useEditorSession(initialSubject: EditorSubject): EditorSession {
     saveError: saver.saveError,
     dismissEditor,
     cancelEditor: () => runExclusively(() => discardDraft('cancelled')),
-    closeEditor,
+    closeEditor: closeSavedEditor,
     async saveDraft(onSaved) {
       const fields = form.parseDraft();
       if (!fields) return form.showErrors();
