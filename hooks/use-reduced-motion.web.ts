@@ -1,5 +1,7 @@
+const reducedMotionQuery = window.matchMedia('(prefers-reduced-motion: reduce)');
+
 export function isMotionReduced(): boolean {
-  return window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+  return reducedMotionQuery.matches;
 }
 
 export function useReducedMotion(): boolean {

@@ -7,6 +7,7 @@ import {
   compareByDefaultOrder,
   compareByDescription,
   compareGroupsByAge,
+  orderTasksByDescription,
   orderTasksByGroup,
   type SortKey,
 } from './sorting';
@@ -104,7 +105,7 @@ export class ListSnapshot {
   getSortedTasks(sortKey: SortKey): readonly Task[] {
     if (sortKey === 'group') return orderTasksByGroup(this.tasks, this.groups);
     if (sortKey !== 'task') return this.tasks;
-    this.descriptionOrder ??= [...this.tasks].sort(compareByDescription);
+    this.descriptionOrder ??= orderTasksByDescription(this.tasks);
     return this.descriptionOrder;
   }
 

@@ -34,6 +34,23 @@ export function compareGroupsByAge(left: Group, right: Group): number {
   );
 }
 
+/**
+ * Orders by description, and is stable for equal ones. It sorts only the distinct descriptions,
+ * because a routine repeats its description and `Intl.Collator` is a slow native call on Hermes.
+ */
+export function orderTasksByDescription(tasks: readonly Task[]): Task[] {
+  const descriptions = [...new Set(tasks.map((task) => task.description))].sort(collator.compare);
+  const buckets: Task[][] = [];
+  const bucketsByDescription = new Map<string, Task[]>();
+  descriptions.forEach((description, index) => {
+    const isNew = index === 0 || collator.compare(descriptions[index - 1], description) !== 0;
+    if (isNew) buckets.push([]);
+    bucketsByDescription.set(description, buckets[buckets.length - 1]);
+  });
+  for (const task of tasks) bucketsByDescription.get(task.description)?.push(task);
+  return buckets.flat();
+}
+
 /** Orders by group name, with no group or an unknown group last. Stable within each group. */
 export function orderTasksByGroup(tasks: readonly Task[], groups: readonly Group[]): Task[] {
   const sortedGroups = [...groups].sort(
@@ -51,7 +68,7 @@ export function sortTasks(
   groups: readonly Group[],
   sortKey: SortKey,
 ): Task[] {
-  if (sortKey === 'task') return [...tasks].sort(compareByDescription);
   const sortedTasks = [...tasks].sort(compareByDefaultOrder);
+  if (sortKey === 'task') return orderTasksByDescription(sortedTasks);
   return sortKey === 'group' ? orderTasksByGroup(sortedTasks, groups) : sortedTasks;
 }
