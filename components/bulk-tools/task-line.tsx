@@ -33,6 +33,7 @@ export function TaskLine({ task, children }: TaskLineProps): ReactNode {
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm + SPACING.xxs },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  fill: { flex: 1 },
+  // Without `minWidth`, a browser does not shrink the text below its longest word.
+  fill: { flex: 1, minWidth: 0 },
   done: { textDecorationLine: 'line-through' },
 });

@@ -94,14 +94,9 @@ export function TaskSelectionModal({
       <SafeAreaProvider style={styles.window}>
         <SafeAreaView style={styles.content}>
           <View style={styles.header}>
-            <View style={styles.titles}>
-              <AppText variant="heading" role="heading" isCompact>
-                {t('bulk.preview.chooseTasks')}
-              </AppText>
-              <AppText variant="caption" color="secondaryText" isCompact>
-                {t('bulk.selection.hint')}
-              </AppText>
-            </View>
+            <AppText variant="heading" role="heading" isCompact style={styles.title}>
+              {t('bulk.preview.chooseTasks')}
+            </AppText>
             <Button
               size="small"
               isCompact
@@ -109,13 +104,16 @@ export function TaskSelectionModal({
               onPress={() => onClose(excludedIds)}
             />
           </View>
+          <AppText variant="caption" color="secondaryText" isCompact style={styles.hint}>
+            {t('bulk.selection.hint')}
+          </AppText>
           <View style={styles.summary}>
             <AppText
               variant="control"
               weight="bold"
               aria-live="polite"
               isCompact
-              style={styles.titles}
+              style={styles.title}
             >
               {t('bulk.preview.willChange', { count: includedCount })}
             </AppText>
@@ -156,7 +154,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  titles: { flex: 1 },
+  title: { flex: 1 },
+  hint: { paddingHorizontal: SPACING.lg },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

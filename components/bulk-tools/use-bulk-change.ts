@@ -29,7 +29,7 @@ function waitForPaint(): Promise<void> {
 }
 
 export function useBulkChange({ selectTasks, onApplied }: BulkChangeOptions): BulkChange {
-  const { listStore } = useStores();
+  const { listStore, toastStore } = useStores();
   const liveSnapshot = useScreenSnapshot();
   const [status, setStatus] = useState<BulkStatus>('idle');
   const [confirmedSnapshot, setConfirmedSnapshot] = useState<ListSnapshot | null>(null);
@@ -52,6 +52,8 @@ export function useBulkChange({ selectTasks, onApplied }: BulkChangeOptions): Bu
     setStatus(isStored ? 'idle' : 'failed');
     setConfirmedSnapshot(null);
     if (isStored) onApplied();
+    // The save error toast would cover the banner of the `failed` status.
+    else toastStore.getState().hideToast();
   }
 
   return {

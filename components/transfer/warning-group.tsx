@@ -64,7 +64,7 @@ export function WarningGroup({ code, warnings, hasRows }: WarningGroupProps): Re
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   rows: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   row: { flexDirection: 'row', gap: SPACING.md },
 });
