@@ -127,7 +127,7 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: BORDER.thin,
     borderBottomColor: colors.divider,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   body: { flexGrow: 1 },
   fill: { ...StyleSheet.absoluteFill },
 }));

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { GROUP_COLOR_NAMES } from '@/constants/settings';
+import { useTheme } from '@/hooks/use-theme';
 
 import { ColorSwatch } from './color-swatch';
 import type { GroupCommands } from './use-group-commands';
@@ -20,8 +21,24 @@ interface GroupRowProps {
 
 export function GroupRow({ group, taskCount, commands }: GroupRowProps): ReactNode {
   const { t } = useTranslation();
+  const { isStacked } = useTheme();
   const { name, colorIndex } = group;
   const color = t(`settings.groups.colors.${GROUP_COLOR_NAMES[colorIndex]}`);
+  const buttons = (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('settings.groups.rename', { name })}
+        onPress={() => void commands.renameGroup(group)}
+      />
+      <IconButton
+        icon="trash-outline"
+        color="secondaryText"
+        label={t('settings.groups.delete', { name })}
+        onPress={() => void commands.deleteGroup(group, taskCount)}
+      />
+    </>
+  );
 
   return (
     <View style={styles.row}>
@@ -34,21 +51,14 @@ export function GroupRow({ group, taskCount, commands }: GroupRowProps): ReactNo
       </Touchable>
       <View style={styles.texts}>
         <AppText>{name}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {t('common.taskCount', { count: taskCount })}
-        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="secondaryText" style={styles.count}>
+            {t('common.taskCount', { count: taskCount })}
+          </AppText>
+          {isStacked && buttons}
+        </View>
       </View>
-      <IconButton
-        icon="create-outline"
-        label={t('settings.groups.rename', { name })}
-        onPress={() => void commands.renameGroup(group)}
-      />
-      <IconButton
-        icon="trash-outline"
-        color="secondaryText"
-        label={t('settings.groups.delete', { name })}
-        onPress={() => void commands.deleteGroup(group, taskCount)}
-      />
+      {!isStacked && buttons}
     </View>
   );
 }
@@ -63,4 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   texts: { flex: 1, paddingHorizontal: SPACING.xs },
+  details: { flexDirection: 'row', alignItems: 'center' },
+  count: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { FirstDownloadState } from '@/components/account/first-download-state';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useStores, useUpdateSettings } from '@/hooks/use-stores';
+import { useTheme } from '@/hooks/use-theme';
 
 interface ListEmptyStateProps {
   snapshot: ListSnapshot;
@@ -25,6 +26,8 @@ export function ListEmptyState({
   const { t } = useTranslation();
   const { accountStore, listStore } = useStores();
   const updateSettings = useUpdateSettings();
+  // Under the toolbar of a short window, an icon would push the buttons out of view.
+  const { isShort } = useTheme();
   const isLoaded = useStore(listStore, (state) => state.status === 'ready');
   const isDownloading = useStore(accountStore, (state) => state.sync.downloadedTaskCount !== null);
 
@@ -54,7 +57,7 @@ export function ListEmptyState({
   if (searchText) {
     return (
       <EmptyState
-        icon="search"
+        icon={isShort ? undefined : 'search'}
         title={t('list.empty.searchTitle')}
         message={t('list.empty.searchMessage', { text: searchText })}
       >
@@ -73,7 +76,7 @@ export function ListEmptyState({
   if (hasHiddenDoneTasks) {
     return (
       <EmptyState
-        icon="checkmark-done"
+        icon={isShort ? undefined : 'checkmark-done'}
         title={t('list.empty.allDoneTitle')}
         message={t('list.empty.allDoneMessage')}
       >
@@ -84,7 +87,7 @@ export function ListEmptyState({
   if (group) {
     return (
       <EmptyState
-        icon="pricetag-outline"
+        icon={isShort ? undefined : 'pricetag-outline'}
         title={t('list.empty.groupTitle', { name: group.name })}
         message={t('list.empty.groupMessage')}
       >

@@ -34,11 +34,12 @@ export function NotePadHeader({
   const { formatDate } = useFormatters();
   const limit = MAX_NOTES_LENGTH;
   const isUnsaved = saveStatus !== 'saved' && saveStatus !== 'saving';
+  const hasCounter = notesLength >= NOTE_COUNTER_MIN_LENGTH;
+  // The counter replaces the due date, so that the details stay on one line.
   const details = [
-    task && formatDate(task.dueDate, 'weekdayDateYear'),
+    task && !hasCounter && formatDate(task.dueDate, 'weekdayDateYear'),
     t(`notes.status.${isUnsaved ? 'notSaved' : saveStatus}`),
-    notesLength >= NOTE_COUNTER_MIN_LENGTH &&
-      t('notes.characterCount', { length: notesLength, limit }),
+    hasCounter && t('notes.characterCount', { length: notesLength, limit }),
   ];
 
   return (

@@ -61,7 +61,7 @@ export function NotePad({ taskId, task }: NotePadProps): ReactNode {
           title={t('notes.missingTask.title')}
           message={t('notes.missingTask.message')}
         >
-          <Button label={t('common.back')} onPress={navigation.goBack} />
+          <Button label={t('common.back')} isRound onPress={navigation.goBack} />
         </EmptyState>
       </View>
     );

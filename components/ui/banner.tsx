@@ -39,6 +39,7 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
           <Button
             variant={tone === 'error' ? 'dangerText' : 'text'}
             size="small"
+            textAlign="left"
             style={styles.action}
             {...action}
           />

@@ -24,6 +24,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled
   icon?: IconName;
   trailingIcon?: IconName;
   isRound?: boolean;
+  /** The alignment of a label that wraps. */
+  textAlign?: 'center' | 'left';
   /** Limits text scaling, for a button in a bar of fixed height. */
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -38,6 +40,7 @@ export function Button({
   icon,
   trailingIcon,
   isRound,
+  textAlign = 'center',
   isCompact,
   isDisabled = false,
   isBusy = false,
@@ -71,7 +74,7 @@ export function Button({
         weight="semibold"
         color={foreground}
         isCompact={isCompact}
-        style={styles.label}
+        style={[styles.label, { textAlign }]}
       >
         {label}
       </AppText>
@@ -100,5 +103,5 @@ const styles = StyleSheet.create({
   },
   round: { borderRadius: RADIUS.round },
   disabled: { opacity: OPACITY.disabled },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
 });

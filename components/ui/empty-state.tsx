@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAX_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { createStyleHook, useTheme } from '@/hooks/use-theme';
+import { createStyleHook } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
 interface EmptyStateProps {
-  /** Omitted in a short window, so that the buttons stay visible. */
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message?: string;
   /** The buttons for the next step. */
@@ -19,10 +18,9 @@ interface EmptyStateProps {
 /** A centred explanation for an empty, failed or finished screen. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
-  const { isShort } = useTheme();
   return (
     <View style={styles.container}>
-      {!isShort && (
+      {icon && (
         <View style={styles.iconCircle}>
           <Icon name={icon} size="xl" color="accentText" />
         </View>

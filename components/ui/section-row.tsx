@@ -13,6 +13,7 @@ interface SectionRowProps {
   icon?: IconName;
   /** Replaces `icon`. */
   leading?: ReactNode;
+  /** Truncated to one line in a row with `onPress`. */
   value?: string;
   /** Red, with no chevron. */
   isDestructive?: boolean;
@@ -38,7 +39,7 @@ export function SectionRow({
           {label}
         </AppText>
         {value !== undefined && (
-          <AppText color="secondaryText" style={styles.text}>
+          <AppText color="secondaryText" numberOfLines={onPress && 1} style={styles.text}>
             {value}
           </AppText>
         )}

@@ -75,6 +75,7 @@ const useStyles = createStyleHook((colors) => ({
     minWidth: 0,
     minHeight: SIZE.button,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
