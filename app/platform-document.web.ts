@@ -16,7 +16,11 @@ function focusSibling(element: HTMLElement, step: number): void {
 function handleKeyDown(event: KeyboardEvent): void {
   const { target, key } = event;
   if (!(target instanceof HTMLElement)) return;
-  if (key === 'Enter' && target.role === 'link') target.click();
+  if (key === 'Enter' && target.role === 'link') {
+    // Otherwise a `Pressable` around the text is pressed instead.
+    event.stopPropagation();
+    target.click();
+  }
   if (!SPACE_ACTIVATED_ROLES.has(target.role ?? '')) return;
   const step = ARROW_KEY_STEPS[key];
   if (key === ' ') {
@@ -31,6 +35,6 @@ function handleKeyDown(event: KeyboardEvent): void {
 /** Sets the page's language and adds the standard keys of ARIA controls. Returns the clean-up. */
 export function configureDocument(language: string): (() => void) | undefined {
   document.documentElement.lang = language;
-  document.addEventListener('keydown', handleKeyDown);
-  return () => document.removeEventListener('keydown', handleKeyDown);
+  document.addEventListener('keydown', handleKeyDown, { capture: true });
+  return () => document.removeEventListener('keydown', handleKeyDown, { capture: true });
 }

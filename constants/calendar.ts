@@ -1,8 +1,6 @@
 export const CALENDAR_SIZE = {
   dayCell: 46,
   tabletDayCell: 76,
-  /** The shorter side of the smallest window that gets `tabletDayCell`. */
-  tabletMinSide: 700,
   /** The height of everything but the weeks in the wide layout, with room for the sync bar. */
   wideReservedHeight: 280,
   dayCircle: 26,

@@ -39,3 +39,6 @@ export const SHORT_LAYOUT_MAX_HEIGHT = 600;
 
 /** Below this window width, divided by the font scale, side-by-side content is stacked. */
 export const STACKED_LAYOUT_MAX_WIDTH = 290;
+
+/** From this length of the window's shorter side, the device counts as a tablet. */
+export const TABLET_MIN_SIDE = 700;

@@ -10,6 +10,8 @@ export interface Theme {
   fontScale: number;
   /** True from 900 points wide. */
   isWide: boolean;
+  /** True when both sides of the window are at least 700 points. */
+  isTablet: boolean;
   /** True when text is so large for the window that side-by-side content must be stacked. */
   isStacked: boolean;
   /** True below 600 points high. */
@@ -21,6 +23,7 @@ export const ThemeContext = createContext<Theme>({
   isDark: false,
   fontScale: 1,
   isWide: false,
+  isTablet: false,
   isStacked: false,
   isShort: false,
 });

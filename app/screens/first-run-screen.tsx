@@ -9,10 +9,12 @@ import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useStores } from '@/hooks/use-stores';
+import { useTheme } from '@/hooks/use-theme';
 
 export function FirstRunScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isTablet } = useTheme();
   const { accountStore } = useStores();
 
   function chooseDeviceStorage(): void {
@@ -25,7 +27,7 @@ export function FirstRunScreen(): ReactNode {
 
   return (
     <ScrollScreen maxWidth="form">
-      <View style={styles.introduction}>
+      <View style={[styles.introduction, isTablet && styles.tabletIntroduction]}>
         <AppMark size={SIZE.markLarge} />
         <AppText variant="display" role="heading" isCompact style={styles.name}>
           {t('common.appName')}
@@ -49,7 +51,11 @@ export function FirstRunScreen(): ReactNode {
         detail={t('common.firstRun.webDetail')}
         onPress={() => navigation.navigate('SignIn')}
       />
-      <AppText variant="caption" color="secondaryText" style={styles.footnote}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        style={[styles.footnote, isTablet && styles.tabletFootnote]}
+      >
         {t('common.firstRun.footnote')}
       </AppText>
     </ScrollScreen>
@@ -58,6 +64,9 @@ export function FirstRunScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.sm },
+  // With the footnote, it divides the free height, which centres the content.
+  tabletIntroduction: { justifyContent: 'flex-end', paddingBottom: SPACING.xxl },
+  tabletFootnote: { flexGrow: 1 },
   name: { marginTop: SPACING.md },
   question: { paddingHorizontal: SPACING.sm },
   footnote: { textAlign: 'center' },

@@ -25,23 +25,24 @@ export function AuthLayout({
   footer,
   children,
 }: AuthLayoutProps): ReactNode {
-  const { isWide } = useTheme();
+  const { isTablet, isWide } = useTheme();
+  const isCentered = isTablet || isWide;
   return (
     <ScrollScreen maxWidth="form" onBack={onBack}>
-      <View style={[styles.page, !onBack && styles.withoutBack, isWide && styles.centered]}>
+      <View style={[styles.page, hasMark && styles.withMark, !onBack && styles.withoutBack, isCentered && styles.centered]}>
         <View style={styles.header}>
-          <AppMark size={SIZE.markMedium} />
-          <AppText variant="title" role="heading" isCompact style={styles.title}>
+          {hasMark && <AppMark size={SIZE.markMedium} />}
+          <AppText variant="title" role="heading" isCompact style={hasMark && styles.title}>
             {title}
           </AppText>
           <AppText color="secondaryText">{subtitle}</AppText>
         </View>
-        <View role="form" style={[styles.form, !isWide && styles.filling]}>
+        <View role="form" style={[styles.form, !isCentered && styles.filling]}>
           {children}
         </View>
         {footer && (
           <View style={styles.footer}>
-            <AppText color="secondaryText">{footer.question}</AppText>
+            <AppText color="secondaryText" style={styles.question}>{footer.question}</AppText>
             <Button variant="text" label={footer.linkLabel} onPress={footer.onPress} />
           </View>
         )}
@@ -51,7 +52,8 @@ export function AuthLayout({
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: SPACING.xxl, paddingTop: SPACING.lg, paddingHorizontal: SPACING.sm },
+  page: { flexGrow: 1, gap: SPACING.xxl, paddingHorizontal: SPACING.sm },
+  withMark: { paddingTop: SPACING.lg },
   // Takes the height of the back button, so that the mark does not move between screens.
   withoutBack: { marginTop: SIZE.touchTarget },
   centered: { justifyContent: 'center' },
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
   title: { marginTop: SPACING.md },
   form: { gap: SPACING.lg },
   filling: { flexGrow: 1 },
+  question: { textAlign: 'center' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

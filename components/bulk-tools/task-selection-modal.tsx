@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { DateMapper, Task } from '@tickover/domain';
 import { memo, type ReactNode, useState } from 'react';
@@ -9,8 +10,8 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { BORDER, MAX_WIDTH, SIZE, SPACING } from '@/constants/layout';
-import { createStyleHook } from '@/hooks/use-theme';
+import { BORDER, MAX_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
 import { DateChange, useShortDateFormatter } from './date-change';
 import { TaskLine } from './task-line';
@@ -74,6 +75,8 @@ export function TaskSelectionModal({
 }: TaskSelectionModalProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide } = useTheme();
+  const isScreenFocused = useIsFocused();
   const [excludedIds, setExcludedIds] = useState(initialExcludedIds);
   const includedCount = tasks.filter((task) => !excludedIds.has(task.id)).length;
   const isAllIncluded = includedCount === tasks.length;
@@ -83,6 +86,8 @@ export function TaskSelectionModal({
 
   return (
     <Modal
+      visible={isScreenFocused}
+      transparent
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
@@ -91,8 +96,8 @@ export function TaskSelectionModal({
       onRequestClose={() => onClose(excludedIds)}
     >
       {/* The modal covers the whole window, so it needs the window's insets and not the tab's. */}
-      <SafeAreaProvider style={styles.window}>
-        <SafeAreaView style={styles.content}>
+      <SafeAreaProvider style={isWide ? styles.scrim : styles.window}>
+        <SafeAreaView style={[styles.content, isWide && styles.dialog]}>
           <View style={styles.header}>
             <AppText variant="heading" role="heading" isCompact style={styles.title}>
               {t('bulk.preview.chooseTasks')}
@@ -146,6 +151,13 @@ export function TaskSelectionModal({
 const useStyles = createStyleHook((colors) => ({
   window: { backgroundColor: colors.surface },
   content: { flex: 1, width: '100%', maxWidth: MAX_WIDTH.content, alignSelf: 'center' },
+  scrim: { backgroundColor: colors.scrim },
+  dialog: {
+    marginVertical: 2 * SPACING.xxl,
+    overflow: 'hidden',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,11 +9,11 @@ import type { CalendarDay } from './use-calendar-days';
 
 /** The minimum height of a cell for the month of `days`. In the wide layout the weeks fill the window. */
 export function useDayCellHeight(days: CalendarDay[]): number {
-  const { width, height } = useWindowDimensions();
-  const { isWide } = useTheme();
+  const { height } = useWindowDimensions();
+  const { isTablet, isWide } = useTheme();
   const { firstWeekday } = useServices().getDeviceLocale();
-  const { dayCell, tabletDayCell, tabletMinSide, wideReservedHeight } = CALENDAR_SIZE;
-  if (!isWide) return Math.min(width, height) >= tabletMinSide ? tabletDayCell : dayCell;
+  const { dayCell, tabletDayCell, wideReservedHeight } = CALENDAR_SIZE;
+  if (!isWide) return isTablet ? tabletDayCell : dayCell;
 
   const blankCount = (getWeekday(days[0].date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const weekCount = Math.ceil((blankCount + days.length) / DAYS_PER_WEEK);

@@ -11,7 +11,7 @@ import { MAX_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { MAP_CARD_MAX_HEIGHT } from '@/constants/map';
 import { useServices } from '@/hooks/use-services';
 import { useShowToast } from '@/hooks/use-stores';
-import { createStyleHook } from '@/hooks/use-theme';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
 interface AddressCardProps {
   /** As written in the note. */
@@ -34,6 +34,7 @@ function describeMatch(
 export function AddressCard({ address, location }: AddressCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide } = useTheme();
   const insets = useSafeAreaInsets();
   const services = useServices();
   const showToast = useShowToast();
@@ -46,7 +47,7 @@ export function AddressCard({ address, location }: AddressCardProps): ReactNode 
   }
 
   return (
-    <View style={styles.card}>
+    <View style={isWide ? styles.floatingCard : styles.card}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[
@@ -88,6 +89,16 @@ const useStyles = createStyleHook((colors) => ({
     marginTop: -RADIUS.sheet,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  floatingCard: {
+    position: 'absolute',
+    left: SPACING.xxl,
+    bottom: SPACING.xxl,
+    width: MAX_WIDTH.dialog,
+    maxHeight: MAP_CARD_MAX_HEIGHT,
+    borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },

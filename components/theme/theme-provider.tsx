@@ -7,6 +7,7 @@ import { DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
 import {
   SHORT_LAYOUT_MAX_HEIGHT,
   STACKED_LAYOUT_MAX_WIDTH,
+  TABLET_MIN_SIDE,
   WIDE_LAYOUT_MIN_WIDTH,
 } from '@/constants/layout';
 import { MAX_FONT_SCALE, TEXT_SIZE_SCALES } from '@/constants/typography';
@@ -27,13 +28,14 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const fontScale = Math.min(systemFontScale * TEXT_SIZE_SCALES[textSize], MAX_FONT_SCALE);
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
   const isStacked = width / fontScale < STACKED_LAYOUT_MAX_WIDTH;
+  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
   const isShort = height < SHORT_LAYOUT_MAX_HEIGHT;
 
   useEffect(() => applyThemePreference(themePreference), [themePreference]);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
 
   return (
-    <ThemeContext value={{ colors, isDark, fontScale, isWide, isStacked, isShort }}>
+    <ThemeContext value={{ colors, isDark, fontScale, isWide, isTablet, isStacked, isShort }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {children}
     </ThemeContext>

@@ -120,3 +120,12 @@ scene('restore-done', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
   await expect(page.getByText('Backup restored')).toBeVisible();
 });
+
+scene('import-offline', async ({ app, page }) => {
+  await app.openDeviceList({ path: '/settings' });
+  const importButton = page.getByRole('button', { name: /^Import/ });
+  await importButton.waitFor();
+  await page.context().setOffline(true);
+  await importButton.click();
+  await expect(page.getByText('Needs a connection')).toBeVisible();
+});
