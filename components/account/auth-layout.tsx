@@ -25,11 +25,19 @@ export function AuthLayout({
   footer,
   children,
 }: AuthLayoutProps): ReactNode {
-  const { isTablet, isWide } = useTheme();
+  const { isTablet, isWide, isShort, isStacked } = useTheme();
+  // Where height is scarce, the form and its footer take the space of the mark.
+  const hasMark = !isShort && !isStacked;
   const isCentered = isTablet || isWide;
   return (
     <ScrollScreen maxWidth="form" onBack={onBack}>
-      <View style={[styles.page, hasMark && styles.withMark, !onBack && styles.withoutBack, isCentered && styles.centered]}>
+      <View
+        style={[
+          styles.page,
+          hasMark && !onBack && styles.withoutBack,
+          isCentered && styles.centered,
+        ]}
+      >
         <View style={styles.header}>
           {hasMark && <AppMark size={SIZE.markMedium} />}
           <AppText variant="title" role="heading" isCompact style={hasMark && styles.title}>
@@ -42,7 +50,9 @@ export function AuthLayout({
         </View>
         {footer && (
           <View style={styles.footer}>
-            <AppText color="secondaryText" style={styles.question}>{footer.question}</AppText>
+            <AppText color="secondaryText" style={styles.question}>
+              {footer.question}
+            </AppText>
             <Button variant="text" label={footer.linkLabel} onPress={footer.onPress} />
           </View>
         )}
@@ -52,8 +62,7 @@ export function AuthLayout({
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: SPACING.xxl, paddingHorizontal: SPACING.sm },
-  withMark: { paddingTop: SPACING.lg },
+  page: { flexGrow: 1, gap: SPACING.xxl, paddingTop: SPACING.lg, paddingHorizontal: SPACING.sm },
   // Takes the height of the back button, so that the mark does not move between screens.
   withoutBack: { marginTop: SIZE.touchTarget },
   centered: { justifyContent: 'center' },
