@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: SIZE.touchTarget,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   details: { flexShrink: 1, marginLeft: -SPACING.sm },
 });

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.button,
   },
-  content: { flex: 1, alignItems: 'flex-start' },
-  action: { marginLeft: -SPACING.sm, marginBottom: -SPACING.md },
+  content: { flex: 1 },
+  action: { alignSelf: 'flex-start', marginLeft: -SPACING.sm, marginBottom: -SPACING.md },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAX_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { createStyleHook } from '@/hooks/use-theme';
+import { createStyleHook, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -18,6 +18,7 @@ interface EmptyStateProps {
 /** A centred explanation for an empty, failed or finished screen. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const messageMaxWidth = MAX_WIDTH.text * useTheme().fontScale;
   return (
     <View style={styles.container}>
       {icon && (
@@ -25,11 +26,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           <Icon name={icon} size="xl" color="accentText" />
         </View>
       )}
-      <AppText variant="heading" role="heading" style={styles.title}>
+      <AppText variant="heading" role="heading" style={styles.text}>
         {title}
       </AppText>
       {message && (
-        <AppText color="secondaryText" style={styles.message}>
+        <AppText color="secondaryText" style={[styles.text, { maxWidth: messageMaxWidth }]}>
           {message}
         </AppText>
       )}
@@ -49,7 +50,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.accentBackground,
   },
-  title: { textAlign: 'center' },
-  message: { maxWidth: MAX_WIDTH.text, textAlign: 'center' },
-  actions: { alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.sm },
+  text: { width: '100%', textAlign: 'center' },
+  actions: { maxWidth: '100%', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.sm },
 }));

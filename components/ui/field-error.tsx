@@ -23,5 +23,5 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 });
