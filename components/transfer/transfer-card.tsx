@@ -35,6 +35,6 @@ export function TransferCard({ icon, title, detail, children }: TransferCardProp
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  header: { flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1, justifyContent: 'center' },
 });
