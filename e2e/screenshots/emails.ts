@@ -26,6 +26,7 @@ for (const language of LANGUAGES) {
       language,
       dueDate: '2027-01-13',
       tasks: REMINDER_TASKS,
+      taskCount: REMINDER_TASKS.length,
       appUrl: APP_URL,
       unsubscribeUrl: `${APP_URL}unsubscribe`,
     }),

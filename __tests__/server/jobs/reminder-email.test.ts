@@ -44,6 +44,14 @@ test("acceptance check 12: in web storage, one email at 09:00 lists tomorrow's i
   ]);
 });
 
+test('the email lists 1,000 tasks and counts the rest', async () => {
+  const { message } = await receiveReminder(buildTasks(1_002, { dueDate: TOMORROW }));
+
+  expect(message.subject).toBe('1,002 tasks due tomorrow');
+  expect(message.text?.match(/^- .*/gm)).toHaveLength(1_000);
+  expect(message.text).toContain('Not shown here: 2 tasks.');
+});
+
 test('each listed task is recorded in the reminder log', async () => {
   const task = buildTask({ dueDate: TOMORROW });
 

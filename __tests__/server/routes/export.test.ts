@@ -155,6 +155,14 @@ test('a list above 48 MB is refused', async () => {
   );
 });
 
+test('a list that is above 48 MB once escaped as HTML is refused', async () => {
+  await account.push({ tasks: buildTasks(510, { notes: '&'.repeat(20_000) }) });
+
+  const response = await account.send('POST /export', { format: 'html', to: account.email });
+
+  expect(response.status).toBe(413);
+});
+
 test('an account sends 10 exports a day', async () => {
   const responses = await Promise.all(Array.from({ length: 11 }, () => requestExport()));
   context.now += DAY_MS;

@@ -3,13 +3,22 @@ import { escapeHtml } from '@tickover/formats';
 
 import type { EmailContent } from '../mail/mailer';
 import type { ReminderTask } from '../repositories/reminder-tasks';
-import { COLORS, joinParagraphs, renderLinkButton, renderPage, TABLE_ATTRIBUTES } from './layout';
+import {
+  COLORS,
+  joinParagraphs,
+  renderLinkButton,
+  renderPage,
+  renderParagraph,
+  TABLE_ATTRIBUTES,
+} from './layout';
 import { LOCALIZATIONS } from './localization';
 
 interface ReminderEmailOptions {
   language: Language;
   dueDate: CalendarDate;
   tasks: ReminderTask[];
+  /** Includes the tasks that are not listed. */
+  taskCount: number;
   appUrl: string;
   unsubscribeUrl: string;
 }
@@ -44,11 +53,11 @@ function capitalizeFirstLetter(text: string): string {
 }
 
 export function createReminderEmail(options: ReminderEmailOptions): EmailContent {
-  const { language, dueDate, tasks, appUrl, unsubscribeUrl } = options;
+  const { language, dueDate, tasks, taskCount, appUrl, unsubscribeUrl } = options;
   const { texts, formatTaskCount, formatWeekday, formatMonth, formatDate } =
     LOCALIZATIONS[language];
   const { reminder } = texts;
-  const subject = reminder.subject(formatTaskCount(tasks.length));
+  const subject = reminder.subject(formatTaskCount(taskCount));
   const weekday = capitalizeFirstLetter(formatWeekday(dueDate));
 
   const rows = tasks.map((task) => renderTaskRow(task, reminder.priority(task.priority)));
@@ -56,6 +65,8 @@ export function createReminderEmail(options: ReminderEmailOptions): EmailContent
     const details = [reminder.priority(priority), groupName].filter(Boolean).join(', ');
     return `- ${description} (${details})`;
   });
+  const unlistedCount = taskCount - tasks.length;
+  const notices = unlistedCount > 0 ? [reminder.unlisted(formatTaskCount(unlistedCount))] : [];
 
   return {
     subject,
@@ -68,12 +79,13 @@ export function createReminderEmail(options: ReminderEmailOptions): EmailContent
         .map((task) => task.description)
         .join(' · '),
       headerAsideHtml: renderDayNumber(dueDate, formatMonth(dueDate)),
-      contentHtml: `<table ${TABLE_ATTRIBUTES}>${rows.join('\n')}</table>${renderLinkButton(texts.openApp, appUrl)}`,
+      contentHtml: `<table ${TABLE_ATTRIBUTES}>${rows.join('\n')}</table>${notices.map(renderParagraph).join('')}${renderLinkButton(texts.openApp, appUrl)}`,
       footerHtml: `${reminder.footer}<br><a href="${escapeHtml(unsubscribeUrl)}" style="display:inline-block;padding:12px 0;color:${COLORS.accentText}">${reminder.unsubscribe}</a>`,
     }),
     text: joinParagraphs([
       `${weekday} ${formatDate(dueDate)}\n${subject}`,
       lines.join('\n'),
+      ...notices,
       `${texts.openApp}\n${appUrl}`,
       reminder.footer,
       `${reminder.unsubscribe}\n${unsubscribeUrl}`,

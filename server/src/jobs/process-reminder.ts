@@ -59,13 +59,20 @@ async function sendReminder(context: JobContext, claim: ReminderClaim, now: numb
   const { database, mailer, publicUrl } = context;
   const { timezone, language } = claim.settings;
   const dueDate = addCalendarDays(getDateInTimeZone(now, timezone), 1);
-  const tasks = await findReminderTasks(database, claim.ownerId, dueDate);
+  const { tasks, taskCount } = await findReminderTasks(database, claim.ownerId, dueDate);
   if (tasks.length === 0) return;
 
   const unsubscribeUrl = `${publicUrl}/unsubscribe?token=${claim.unsubscribeToken}`;
   await mailer.sendEmail(
     claim.email,
-    createReminderEmail({ language, dueDate, tasks, appUrl: `${publicUrl}/`, unsubscribeUrl }),
+    createReminderEmail({
+      language,
+      dueDate,
+      tasks,
+      taskCount,
+      appUrl: `${publicUrl}/`,
+      unsubscribeUrl,
+    }),
   );
   const taskIds = tasks.map((task) => task.id);
   await logSentReminder(context, claim, { taskIds, dueDate, sentAt: new Date(now) });

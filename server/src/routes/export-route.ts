@@ -5,7 +5,9 @@ import {
   OK_RESPONSE,
   okResponseSchema,
   sortTasks,
+  type Task,
 } from '@tickover/domain';
+import { escapeHtml } from '@tickover/formats';
 
 import type { AppDependencies } from '../app-dependencies';
 import { consumeRateLimits, type RateCounter, refundRateLimits } from '../auth/rate-limits';
@@ -13,6 +15,7 @@ import { createExportEmail } from '../emails/export-email';
 import { ApiError } from '../http/api-error';
 import { BEARER_SECURITY, describeResponses } from '../http/openapi';
 import { getDateInTimeZone } from '../jobs/reminder-times';
+import { createLargeRequestQueue } from '../large-request-queue';
 import { findLiveGroups } from '../repositories/groups';
 import type { Session } from '../repositories/sessions';
 import { countLiveTaskBytes, findLiveTasks } from '../repositories/tasks';
@@ -20,6 +23,24 @@ import type { RoutePlugin } from './route-plugin';
 
 /** Bounds the memory of an export. Mail providers refuse far smaller attachments. */
 const MAX_LIST_BYTES = MAX_PUSH_BYTES;
+
+function assertListSize(byteCount: number): void {
+  if (byteCount > MAX_LIST_BYTES) {
+    throw new ApiError(
+      'payload_too_large',
+      `An export has at most ${MAX_LIST_BYTES} bytes of tasks`,
+    );
+  }
+}
+
+/** Escaping can make text six times as long. */
+function countHtmlBytes(tasks: Task[]): number {
+  return tasks.reduce(
+    (byteCount, { description, notes }) =>
+      byteCount + Buffer.byteLength(escapeHtml(description + notes)),
+    0,
+  );
+}
 
 async function sendExport(
   { database, mailer, getNow }: AppDependencies,
@@ -30,17 +51,13 @@ async function sendExport(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
-      if ((await countLiveTaskBytes(snapshot, ownerId)) > MAX_LIST_BYTES) {
-        throw new ApiError(
-          'payload_too_large',
-          `An export has at most ${MAX_LIST_BYTES} bytes of tasks`,
-        );
-      }
+      assertListSize(await countLiveTaskBytes(snapshot, ownerId));
       return {
         tasks: await findLiveTasks(snapshot, ownerId),
         groups: await findLiveGroups(snapshot, ownerId),
       };
     });
+  if (format === 'html') assertListSize(countHtmlBytes(tasks));
 
   await mailer.sendEmail(
     to,
@@ -57,6 +74,7 @@ async function sendExport(
 
 export const exportRoute: RoutePlugin = async (app, dependencies) => {
   const { database, getNow } = dependencies;
+  const enqueueExport = createLargeRequestQueue();
 
   app.post(
     '/export',
@@ -72,7 +90,8 @@ export const exportRoute: RoutePlugin = async (app, dependencies) => {
       const counters: RateCounter[] = [{ limitName: 'exportsByAccount', subject: session.ownerId }];
       await consumeRateLimits(database, counters, getNow());
       try {
-        await sendExport(dependencies, session, body);
+        const byteCount = await countLiveTaskBytes(database, session.ownerId);
+        await enqueueExport(byteCount, () => sendExport(dependencies, session, body));
       } catch (error) {
         await refundRateLimits(database, counters);
         throw error;

@@ -8,21 +8,18 @@ import {
   pushResponseSchema,
 } from '@tickover/domain';
 import type { FastifyInstance } from 'fastify';
-import createLimit from 'p-limit';
 import { z } from 'zod';
 
 import type { AppDependencies } from '../app-dependencies';
 import { ApiError } from '../http/api-error';
 import { BEARER_SECURITY, describeResponses } from '../http/openapi';
 import { compileValidator } from '../http/validation';
+import { createLargeRequestQueue } from '../large-request-queue';
 import type { Session } from '../repositories/sessions';
 import { parsePushBody } from '../sync/parse-push-body';
 import { pullChanges } from '../sync/pull-changes';
 import { pushChanges } from '../sync/push-changes';
 import { validatePush } from '../sync/validate-push';
-
-/** Larger pushes take turns, because a parsed push needs several times its size on the heap. */
-const LARGE_PUSH_BYTES = 8 * 1024 * 1024;
 
 const unparsedBodySchema = z.instanceof(Buffer, { error: 'must be application/json' });
 
@@ -61,7 +58,7 @@ export async function syncRoutes(
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
-  const runLargePush = createLimit(1);
+  const enqueuePush = createLargeRequestQueue();
 
   app.post<{ Body: Buffer }>(
     '/sync',
@@ -75,9 +72,6 @@ export async function syncRoutes(
       },
       validatorCompiler: (route) => compileValidator({ ...route, schema: unparsedBodySchema }),
     },
-    ({ session, body }) =>
-      body.length > LARGE_PUSH_BYTES
-        ? runLargePush(handlePush, dependencies, session, body)
-        : handlePush(dependencies, session, body),
+    ({ session, body }) => enqueuePush(body.length, () => handlePush(dependencies, session, body)),
   );
 }

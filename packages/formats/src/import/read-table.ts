@@ -80,6 +80,8 @@ function readRows(text: string, { delimiter, newline, headerRowNumber }: TableLa
     fastMode: false,
     step({ data, errors }) {
       rowNumber += 1;
+      // Blank rows take no memory, but they take time.
+      assertValueCount(rowNumber);
       if (rowNumber < headerRowNumber) return;
       // After a quote error, papaparse puts the following rows into one cell.
       if (errors.length > 0) {

@@ -10,6 +10,7 @@ export interface EmailTexts {
   reminder: {
     subject: (taskCount: string) => string;
     priority: (priority: number) => string;
+    unlisted: (taskCount: string) => string;
     footer: string;
     unsubscribe: string;
   };

@@ -7,6 +7,7 @@ export const ENGLISH_TEXTS: EmailTexts = {
   reminder: {
     subject: (taskCount) => `${taskCount} due tomorrow`,
     priority: (priority) => `Priority ${priority}`,
+    unlisted: (taskCount) => `Not shown here: ${taskCount}.`,
     footer: 'You get this email because reminders are on in Tickover.',
     unsubscribe: 'Turn off reminder emails',
   },

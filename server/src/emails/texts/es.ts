@@ -8,6 +8,7 @@ export const SPANISH_TEXTS: EmailTexts = {
   reminder: {
     subject: (taskCount) => `${taskCount} para mañana`,
     priority: (priority) => `Prioridad ${priority}`,
+    unlisted: (taskCount) => `Sin mostrar aquí: ${taskCount}.`,
     footer: 'Recibes este correo porque tienes los recordatorios activados en Tickover.',
     unsubscribe: 'Desactivar los recordatorios',
   },

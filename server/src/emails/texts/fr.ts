@@ -8,6 +8,7 @@ export const FRENCH_TEXTS: EmailTexts = {
   reminder: {
     subject: (taskCount) => `${taskCount} pour demain`,
     priority: (priority) => `Priorité ${priority}`,
+    unlisted: (taskCount) => `Il reste ${taskCount} à voir dans l’application.`,
     footer: 'Vous recevez cet e-mail parce que les rappels sont activés dans Tickover.',
     unsubscribe: 'Désactiver les rappels',
   },

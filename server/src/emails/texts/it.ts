@@ -8,6 +8,7 @@ export const ITALIAN_TEXTS: EmailTexts = {
   reminder: {
     subject: (taskCount) => `${taskCount} in scadenza domani`,
     priority: (priority) => `Priorità ${priority}`,
+    unlisted: (taskCount) => `Da vedere nell’app: ancora ${taskCount}.`,
     footer: 'Ricevi questa email perché i promemoria sono attivi in Tickover.',
     unsubscribe: 'Disattiva i promemoria',
   },
