@@ -1,8 +1,8 @@
+import { buildProfileWrite } from '@/services/sync/profile-changes';
 import { changeSettings } from '@/test/server/reminder-helpers';
 import { setUpTestServer, START_TIME } from '@/test/server/set-up-test-server';
 import { signUpAccount, type TestAccount } from '@/test/server/test-account';
-import { SyncTestClient, syncClients, YEAR_MS } from '@/test/sync/sync-test-client';
-import { buildProfileWrite } from '@/services/sync/profile-changes';
+import { syncClients, SyncTestClient, YEAR_MS } from '@/test/sync/sync-test-client';
 
 const context = setUpTestServer();
 

@@ -39,7 +39,8 @@ function createFullBody(byteCount: number): string {
 function createLongNotesBody(): string {
   const notes = 'n'.repeat(MAX_NOTES_LENGTH - 1) + '€';
   const taskByteCount = Buffer.byteLength(JSON.stringify(buildTask({ notes })));
-  const taskCount = Math.floor(MAX_PUSH_BYTES / taskByteCount) - 1;
+  // The margin is for the owner IDs that the server adds, which count towards an export's limit.
+  const taskCount = Math.floor(MAX_PUSH_BYTES / taskByteCount) - 10;
   return JSON.stringify({ tasks: buildTasks(taskCount, { notes }) });
 }
 
@@ -79,12 +80,13 @@ function listChecks(serverUrl: string, [account, otherAccount]: TestAccount[]): 
         }),
       ),
   });
-  const checkExport = (format: string): LimitCheck => ({
-    input: `Export of 50,000 tasks as ${format}`,
+  const checkExport = (input: string, format: string, { send, email } = account): LimitCheck => ({
+    input: `Export as ${format}: ${input}`,
     expectedResult: 'accepted',
-    getResult: async () =>
-      describeResponse(await account.send('POST /export', { format, to: account.email })),
+    getResult: async () => describeResponse(await send('POST /export', { format, to: email })),
   });
+
+  const longNotesBody = createLongNotesBody();
 
   return [
     checkPush('48 MB and 1 byte', 'payload_too_large', () => createFullBody(MAX_PUSH_BYTES + 1)),
@@ -96,10 +98,11 @@ function listChecks(serverUrl: string, [account, otherAccount]: TestAccount[]): 
     checkPush('501 groups', 'limit_exceeded', () => createGroupsBody(MAX_GROUP_COUNT + 1)),
     checkPush('500 groups', 'accepted', () => createGroupsBody(MAX_GROUP_COUNT)),
     checkConcurrently(
-      checkPush('48 MB of the longest notes', 'accepted', createLongNotesBody, otherAccount),
+      checkPush('48 MB of the longest notes', 'accepted', () => longNotesBody, otherAccount),
     ),
-    checkConcurrently(checkExport('csv')),
-    checkExport('html'),
+    checkConcurrently(checkExport('50,000 tasks', 'csv')),
+    checkExport('50,000 tasks', 'html'),
+    checkConcurrently(checkExport('the longest notes', 'html', otherAccount)),
     checkPush(
       '48 MB of empty rows',
       'payload_too_large',
