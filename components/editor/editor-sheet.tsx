@@ -52,7 +52,7 @@ export function EditorSheet({
       <SaveErrorMessage error={session.saveError} />
       <View style={styles.actions}>
         {secondaryAction}
-        <Button label={t('common.save')} onPress={saveAndClose} style={styles.save} />
+        <Button label={t('common.save')} isCompact onPress={saveAndClose} style={styles.save} />
       </View>
     </>
   );

@@ -81,6 +81,7 @@ export function ExistingTaskEditor({
           variant="dangerText"
           icon={isStacked ? undefined : 'trash-outline'}
           label={t('common.delete')}
+          isCompact
           onPress={() => void deleteTask()}
         />
       }

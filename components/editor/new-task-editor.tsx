@@ -23,13 +23,7 @@ export function NewTaskEditor({ defaults, isQuickAdd }: NewTaskEditorProps): Rea
   const [isCompact, setIsCompact] = useState(isQuickAdd);
 
   if (isCompact) {
-    return (
-      <QuickAddSheet
-        session={session}
-        defaults={defaults}
-        onShowDetails={() => setIsCompact(false)}
-      />
-    );
+    return <QuickAddSheet session={session} onShowDetails={() => setIsCompact(false)} />;
   }
   return (
     <EditorSheet
@@ -45,6 +39,7 @@ export function NewTaskEditor({ defaults, isQuickAdd }: NewTaskEditorProps): Rea
         <Button
           variant="text"
           label={t('common.cancel')}
+          isCompact
           onPress={() => void session.cancelEditor()}
         />
       }

@@ -12,18 +12,16 @@ import { Icon } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { NewTaskDefaults } from '@/stores/editor-store';
 
 import { PhraseChips } from './phrase-chips';
 
 interface QuickAddSheetProps {
   session: EditorSession;
-  defaults: NewTaskDefaults;
   onShowDetails: () => void;
 }
 
 /** The compact sheet. It stays open for the next task after a save. */
-export function QuickAddSheet({ session, defaults, onShowDetails }: QuickAddSheetProps): ReactNode {
+export function QuickAddSheet({ session, onShowDetails }: QuickAddSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatNearDate } = useFormatters();
   const [addedMessage, setAddedMessage] = useState<string>();
@@ -31,16 +29,7 @@ export function QuickAddSheet({ session, defaults, onShowDetails }: QuickAddShee
   useAnnouncement(addedMessage);
 
   function addTask(): void {
-    const submittedText = form.getDraft().description;
-    void session.saveDraft(({ description, dueDate }) => {
-      // The user may have started the next task during the write.
-      const currentText = form.getDraft().description;
-      session.loadSubject({ defaults });
-      form.setText(
-        currentText.startsWith(submittedText)
-          ? currentText.slice(submittedText.length)
-          : currentText,
-      );
+    void session.saveAndContinue(({ description, dueDate }) => {
       setAddedMessage(t('editor.quickAdd.added', { description, date: formatNearDate(dueDate) }));
     });
   }
@@ -53,10 +42,11 @@ export function QuickAddSheet({ session, defaults, onShowDetails }: QuickAddShee
           variant="text"
           size="small"
           label={t('editor.quickAdd.moreDetails')}
+          isCompact
           onPress={onShowDetails}
           style={styles.details}
         />
-        <Button label={t('common.save')} onPress={addTask} />
+        <Button label={t('common.save')} isCompact onPress={addTask} />
       </View>
     </>
   );

@@ -15,6 +15,12 @@ import { useSnapshot } from '@/hooks/use-stores';
 
 const DATE_COUNT = 3;
 const DATE_SEPARATOR = ', ';
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Joins formatted dates so that a line breaks only between them. */
+function joinDates(dates: readonly string[]): string {
+  return dates.map((date) => date.replaceAll(' ', NO_BREAK_SPACE)).join(DATE_SEPARATOR);
+}
 
 /** Renders nothing while the number of days is invalid. */
 export function NextDates({ schedule }: { schedule: Schedule }): ReactNode {
@@ -23,7 +29,7 @@ export function NextDates({ schedule }: { schedule: Schedule }): ReactNode {
   if (!taskFieldsSchema.shape.recurrenceDays.safeParse(schedule.recurrenceDays).success)
     return null;
 
-  const dates = listNextDueDates(schedule, DATE_COUNT).map(formatNearDate).join(DATE_SEPARATOR);
+  const dates = joinDates(listNextDueDates(schedule, DATE_COUNT).map(formatNearDate));
   return (
     <AppText variant="caption" color="secondaryText">
       {dates ? t('editor.repeat.nextDates', { dates }) : t('editor.repeat.noNextDates')}
@@ -46,7 +52,7 @@ export function RecentCompletions({ task }: { task: Task }): ReactNode {
       {earlierDates.length > 0
         ? t('editor.repeat.lastDoneWithEarlier', {
             date,
-            earlierDates: earlierDates.join(DATE_SEPARATOR),
+            earlierDates: joinDates(earlierDates),
           })
         : t('editor.repeat.lastDone', { date })}
     </AppText>
