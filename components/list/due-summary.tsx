@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAccount } from '@/components/account/use-account';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
@@ -16,6 +17,7 @@ export function DueSummary({
 }: DueCounts & { isLoading: boolean; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const separator = useTheme().isStacked ? '\n' : ' · ';
+  const isDownloading = useAccount(({ sync }) => sync.downloadedTaskCount !== null);
   const overdueText = overdueCount > 0 && t('list.header.overdue', { count: overdueCount });
   const dueTodayText = dueTodayCount > 0 && t('list.header.dueToday', { count: dueTodayCount });
   const summary = [overdueText, dueTodayText].filter(Boolean).join(', ');
@@ -23,7 +25,7 @@ export function DueSummary({
   if (isLoading || !summary) {
     return (
       <AppText variant="caption" color="secondaryText">
-        {t(isLoading ? 'list.header.loading' : 'list.header.nothingDue')}
+        {t(isLoading || isDownloading ? 'list.header.loading' : 'list.header.nothingDue')}
       </AppText>
     );
   }
