@@ -1,4 +1,4 @@
-import { createSampleList } from '@/dev/sample-data';
+import { createSampleList, createStressList } from '@/dev/sample-data';
 import { DEVICE_LIST_NAME } from '@/services/repository/list-repository';
 import { buildTask, buildTasks } from '@/test/builders/rows';
 
@@ -71,4 +71,9 @@ scene('purge-failed', async ({ app, page }) => {
   await failStorageWrites(page);
   await applyTool(page, 'Purge');
   await expect(page.getByText('no task has changed')).toBeVisible();
+});
+
+scene('long-text', async ({ app, page }) => {
+  await openTool(app, 'Shift incomplete', createStressList(DEFAULT_TODAY));
+  await page.getByRole('button', { name: 'Choose tasks' }).scrollIntoViewIfNeeded();
 });

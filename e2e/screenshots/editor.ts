@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createSampleList } from '@/dev/sample-data';
+import { createSampleList, createStressList } from '@/dev/sample-data';
 import { buildGroup, buildTask } from '@/test/builders/rows';
 
 import { DEFAULT_TODAY } from '../support/app-driver';
@@ -124,4 +124,16 @@ scene('quick-add-saved', async ({ app, page }) => {
   await typeDescription(page, 'Pay rent 31 Jan monthly');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Added “Pay rent” for Sun 31 Jan')).toBeVisible();
+});
+
+scene('long-text', async ({ app, page }) => {
+  await app.openDeviceList(createStressList(DEFAULT_TODAY));
+  await pressButton(page, /^Compare the renewal quote/);
+  await expect(page.getByRole('radiogroup', { name: 'Priority' })).toBeAttached();
+});
+
+scene('many-groups', async ({ app, page }) => {
+  await app.openDeviceList(createStressList(DEFAULT_TODAY));
+  await pressButton(page, /^Pay rent,/);
+  await page.getByRole('textbox', { name: 'Notes' }).scrollIntoViewIfNeeded();
 });

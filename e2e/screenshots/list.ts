@@ -5,6 +5,7 @@ import { DEVICE_LIST_NAME } from '@/services/repository/list-repository';
 import { buildGroup, buildTask, buildTasks } from '@/test/builders/rows';
 
 import { DEFAULT_TODAY } from '../support/app-driver';
+import { failStorageWrites } from '../support/fail-storage-writes';
 import { expect, scene } from '../support/scene';
 
 const sampleList = createSampleList(DEFAULT_TODAY);
@@ -124,4 +125,30 @@ scene('newer-version', async ({ app, page }) => {
   await app.seedDatabase(DEVICE_LIST_NAME, { formatVersion: '2' });
   await app.open({ settings: { storageMode: 'device' } });
   await expect(page.getByText('Tickover needs updating')).toBeVisible();
+});
+
+scene('save-failed-toast', async ({ app, page }) => {
+  await app.openDeviceList({ tasks: [buildTask()] });
+  const checkbox = page.getByRole('checkbox', { name: 'Done: Water the plants' });
+  await checkbox.waitFor();
+  await failStorageWrites(page);
+  await checkbox.click();
+  await expect(page.getByText(/^That change wasn’t saved/)).toBeVisible();
+});
+
+scene('unreadable-storage', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    IDBFactory.prototype.open = () => {
+      throw new DOMException('injected failure in open', 'UnknownError');
+    };
+  });
+  await app.open();
+  await expect(page.getByText('Your list couldn’t be opened')).toBeVisible();
+});
+
+scene('crash', async ({ app, page, pageProblems }) => {
+  await page.route('**/deferred-components-*.js', (route) => route.abort());
+  await app.openDeviceList({ path: '/settings' });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  expect(pageProblems.splice(0)).toEqual([expect.stringContaining('deferred-components')]);
 });

@@ -1,6 +1,7 @@
+import { createStressList } from '@/dev/sample-data';
 import { buildTask } from '@/test/builders/rows';
 
-import type { AppDriver } from '../support/app-driver';
+import { type AppDriver, DEFAULT_TODAY } from '../support/app-driver';
 import { failStorageWrites } from '../support/fail-storage-writes';
 import { expect, scene } from '../support/scene';
 
@@ -39,4 +40,14 @@ scene('save-failed', async ({ app, page }) => {
 scene('unknown-task', async ({ app, page }) => {
   await app.openDeviceList({ path: '/notes/unknown' });
   await expect(page.getByText('Task not found')).toBeVisible();
+});
+
+scene('long-text', async ({ app, page }) => {
+  const [firstTask, secondTask] = createStressList(DEFAULT_TODAY).tasks;
+  const task = buildTask({
+    description: firstTask.description,
+    notes: `${NOTES}\n${secondTask.description}`,
+  });
+  await app.openDeviceList({ tasks: [task], path: `/notes/${task.id}` });
+  await expect(page.getByRole('heading', { name: /^Compare the renewal quote/ })).toBeVisible();
 });
