@@ -131,6 +131,7 @@ test('quick add saves on Enter and stays open for the next task', async ({ app, 
   await page.keyboard.type('Pay rent 31 Jan monthly #Bills p1\n');
   await page.keyboard.type('Buy sun cream');
   await expect(getDescriptionInput(page)).toHaveValue('Buy sun cream');
+  await expect(page.getByText(/^Added “Pay rent”/)).toBeVisible();
   await page.keyboard.press('Enter');
 
   await expect(page.getByTestId('task-row')).toHaveText([

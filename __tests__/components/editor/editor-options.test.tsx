@@ -115,6 +115,15 @@ describe('quick add', () => {
     expect(app.getTasks()).toHaveLength(2);
   });
 
+  test('puts the text back when the write fails', async () => {
+    const app = await renderNewTask('Add a task', 'Call Sam next Friday');
+    app.services.storage.shouldFailWrites = true;
+
+    await pressControl('Save');
+
+    expect(screen.getByText('next Friday')).toBeOnTheScreen();
+  });
+
   test('highlights the recognised words', async () => {
     await renderNewTask('Add a task', 'Call Sam next Friday');
 

@@ -28,6 +28,8 @@ export interface EditorSession {
   saveError: SaveError | null;
   /** Calls `onSaved` once the draft is stored. Otherwise the sheet shows why it is not. */
   saveDraft(onSaved: (fields: SubmittedFields, taskId: string) => unknown): Promise<void>;
+  /** Like `saveDraft`, and starts the next new task. A failed write puts the draft back. */
+  saveAndContinue(onSaved: (fields: SubmittedFields) => void): Promise<void>;
   /** Saves valid edits and asks before discarding others. Resolves to false to stay open. */
   dismissEditor(): Promise<boolean>;
   /** Like `dismissEditor`, but saves nothing. */
@@ -139,6 +141,21 @@ export function useEditorSession(initialSubject: EditorSubject): EditorSession {
         if (taskId) await onSaved(fields, taskId);
         return taskId !== null;
       });
+    },
+    async saveAndContinue(onSaved) {
+      if (isBusyRef.current) return;
+      const draft = form.getDraft();
+      const fields = form.parseDraft();
+      if (!fields) return form.showErrors();
+      // Emptied before the write: a later reset would race with the next task's keystrokes.
+      form.resetDraft(getInitialDraft(initialSubject));
+      if (await runExclusively(() => saver.saveFields(fields))) {
+        saver.resetBaseline(undefined);
+        onSaved(fields);
+      } else {
+        const description = `${draft.description} ${form.getDraft().description}`.trimEnd();
+        form.resetDraft({ ...draft, description });
+      }
     },
     loadSubject(subject) {
       saver.resetBaseline(subject.task);
