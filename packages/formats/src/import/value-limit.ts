@@ -4,7 +4,7 @@ import { FileError } from '../file-error';
  * The size limit alone does not bound memory, because a value of 2 bytes can take 100 once parsed.
  * This allows 40 cells, properties or JSON values for each of 50,000 tasks.
  */
-export const MAX_IMPORT_VALUE_COUNT = 2_000_000;
+const MAX_IMPORT_VALUE_COUNT = 2_000_000;
 
 export function assertValueCount(valueCount: number): void {
   if (valueCount > MAX_IMPORT_VALUE_COUNT) {
