@@ -7,6 +7,7 @@ import { ToastHost } from '@/components/ui/toast-host';
 import { useStores } from '@/hooks/use-stores';
 
 import { deferComponent } from './defer-component';
+import { DoubleTapGuard } from './double-tap-guard';
 import { FailureScreen } from './failure-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import type { Runtime } from './start-runtime';
@@ -23,6 +24,7 @@ function NavigatorAndEditor(): ReactNode {
       <InertView isInert={isEditorOpen}>
         <RootNavigator />
       </InertView>
+      <DoubleTapGuard isEditorOpen={isEditorOpen} />
       {isEditorOpen && <EditorHost />}
     </>
   );

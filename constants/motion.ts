@@ -3,5 +3,6 @@ export const DURATION_MS = {
   checkbox: 180,
   rowCollapse: 250,
   pageTurn: 300,
+  doubleTap: 300,
   toast: 5000,
 } as const;

@@ -61,6 +61,16 @@ test('acceptance check 10: Next twice shows the third task and its weekday', asy
   await expect(getButton(page, 'Due date: Tue 4 Mar 2025')).toBeVisible();
 });
 
+test('a double tap on Save does not press the tab under it', async ({ app, page }) => {
+  await app.openDeviceList({ tasks: buildTasks(1) });
+  await getButton(page, /^Task 1, /).click();
+  await waitUntilStill(page);
+
+  await getButton(page, 'Save').dblclick();
+
+  await expect(page.getByRole('tab', { name: 'List' })).toHaveAttribute('aria-selected', 'true');
+});
+
 test('a swipe down saves valid edits', async ({ app, page }) => {
   await app.openDeviceList({ tasks: buildTasks(1) });
   await getButton(page, /^Task 1,/).click();
