@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           <Icon name={icon} size="xl" color="accentText" />
         </View>
       )}
-      <AppText variant="heading" role="heading" style={styles.text}>
+      <AppText variant="heading" role="heading" aria-level={1} style={styles.text}>
         {title}
       </AppText>
       {message && (
