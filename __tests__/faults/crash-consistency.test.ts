@@ -54,7 +54,7 @@ function countShownTasks({ listStore }: AccountTestApp): Record<string, number> 
   return countTasks(listStore.getState().snapshot.tasks);
 }
 
-async function reconnect({ services }: AccountTestApp): Promise<void> {
+async function reconnectApp({ services }: AccountTestApp): Promise<void> {
   services.connectivity.setConnected(true);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -112,7 +112,7 @@ describe.each([
       runChange,
       async readState(app) {
         const shown = countShownTasks(app);
-        await reconnect(app);
+        await reconnectApp(app);
         return { shown, server: countTasks(getServerAccount(app).tasks.values()) };
       },
     });
@@ -131,7 +131,7 @@ test('after a crash during a pull, each page is whole or absent and the pull con
     },
     async readState(app) {
       const offlineCount = listTaskIds(app).length;
-      await reconnect(app);
+      await reconnectApp(app);
       return { offlineCount, syncedCount: listTaskIds(app).length };
     },
   });
@@ -174,7 +174,7 @@ describe('after a crash during a storage switch', () => {
       setUp: startWithUnusedAccount,
       runChange: copyToWeb,
       async readState(app) {
-        await reconnect(app);
+        await reconnectApp(app);
         await copyToWeb(app);
         await app.accountStore.getState().syncNow();
         return listServerDescriptions(getServerAccount(app));

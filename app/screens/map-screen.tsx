@@ -20,11 +20,12 @@ export function MapScreen(): ReactNode {
   // A URL may have no address, and opens the Map with no Note Pad behind it.
   const address = String(useRouteParams<'Map'>()?.address ?? '');
   const isAboveNotePad = navigation.getState().routes.some(({ name }) => name === 'NotePad');
-  const { content, location, reportDrawError, retry } = useMapState(address);
+  const { content, location, reportDrawError, retryLoading } = useMapState(address);
 
   function renderContent(): ReactNode {
     if (content.status === 'loading') return <MapLoading />;
-    if (content.status !== 'ready') return <MapNotice status={content.status} onRetry={retry} />;
+    if (content.status !== 'ready')
+      return <MapNotice status={content.status} onRetry={retryLoading} />;
     const { MapView, resources } = content.renderer;
     return (
       <MapView

@@ -22,7 +22,7 @@ interface MapState {
   /** Known as soon as the address is found, even if the map cannot be drawn. */
   location: GeocodeResult | undefined;
   reportDrawError(): void;
-  retry(): void;
+  retryLoading(): void;
 }
 
 /** Finds `address` and loads the renderer in parallel. Retries when the connection returns. */
@@ -56,14 +56,14 @@ export function useMapState(address: string): MapState {
     staleTime: Infinity,
   });
 
-  function retry(): void {
+  function retryLoading(): void {
     setHasDrawError(false);
     if (locationQuery.isError) void locationQuery.refetch();
     if (rendererQuery.isError) void rendererQuery.refetch();
   }
 
   const handleConnectivity = useEffectEvent((isNowConnected: boolean) => {
-    if (isNowConnected && !isConnected) retry();
+    if (isNowConnected && !isConnected) retryLoading();
     setIsConnected(isNowConnected);
   });
   useEffect(
@@ -85,7 +85,7 @@ export function useMapState(address: string): MapState {
     content: getContent(),
     location: locationQuery.data ?? undefined,
     reportDrawError: () => setHasDrawError(true),
-    retry,
+    retryLoading,
   };
 }
 

@@ -14,7 +14,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useServices } from '@/hooks/use-services';
 import { useShowToast } from '@/hooks/use-stores';
 
-import { NoteEditor } from './note-editor';
+import { NoteInput } from './note-input';
 import { NotePadHeader, type SaveStatus } from './note-pad-header';
 import { NotePaper } from './note-paper';
 import { NoteReader } from './note-reader';
@@ -89,7 +89,7 @@ export function NotePad({ taskId, task }: NotePadProps): ReactNode {
       />
       <NotePaper caretBottom={caretBottom}>
         {isEditing ? (
-          <NoteEditor
+          <NoteInput
             notes={notes}
             initialCaretIndex={caretIndex}
             onChange={editDraft}

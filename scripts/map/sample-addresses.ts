@@ -19,7 +19,7 @@ const ABBREVIATIONS = Object.entries({
   Northeast: 'NE',
 });
 
-function abbreviate(street: string): string {
+function abbreviateStreet(street: string): string {
   return ABBREVIATIONS.reduce(
     (text, [word, short]) => text.replace(new RegExp(`\\b${word}\\b`), short),
     street,
@@ -36,9 +36,9 @@ const SPELLINGS: ((house: StreetPointSource) => string)[] = [
     joinParts([`${houseNumber} ${street}`, town, postcode], ', '),
   ({ houseNumber, street }) => `${houseNumber} ${street}`,
   ({ houseNumber, street, town }) =>
-    joinParts([houseNumber, abbreviate(street), town], ' ').toLowerCase(),
+    joinParts([houseNumber, abbreviateStreet(street), town], ' ').toLowerCase(),
   ({ houseNumber, street, postcode }) =>
-    joinParts([`Dentist: ${houseNumber} ${abbreviate(street)}`, postcode], ', '),
+    joinParts([`Dentist: ${houseNumber} ${abbreviateStreet(street)}`, postcode], ', '),
   ({ houseNumber, street, town }) =>
     joinParts([`Flat 2, ${houseNumber} ${street}`, town], ', ').toUpperCase(),
   ({ houseNumber, street, town }) =>

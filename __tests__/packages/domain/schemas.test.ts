@@ -35,7 +35,7 @@ function listInvalidFields(overrides: object): PropertyKey[] {
 }
 
 describe('taskSchema', () => {
-  test('fills in the fields that the specification does not have', () => {
+  test('fills in the optional fields', () => {
     expect(taskSchema.parse(SPECIFICATION_TASK)).toEqual({
       ...SPECIFICATION_TASK,
       seriesId: null,
@@ -108,7 +108,7 @@ describe('row schemas', () => {
     });
   });
 
-  test('read a group with only the fields of the specification as a live row', () => {
+  test('read a group with only the required fields as a live row', () => {
     const group = groupRowSchema.parse({ id: 'home', name: ' Home ', updatedAt: UPDATED_AT });
 
     expect(group).toMatchObject({ name: 'Home', colorIndex: 0, deleted: false });
@@ -142,7 +142,7 @@ test('timeZoneSchema rejects an unknown time zone', () => {
   expect(timeZoneSchema.safeParse('Europe/Nowhere').success).toBe(false);
 });
 
-test('preferencesSchema has the defaults of the specification', () => {
+test('preferencesSchema has the documented defaults', () => {
   expect(preferencesSchema.parse({})).toMatchObject({
     hideDone: false,
     groupFilter: null,

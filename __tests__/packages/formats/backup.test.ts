@@ -25,7 +25,7 @@ const preferences = preferencesSchema.parse({
 });
 const backupText = writeBackup(original, preferences, NOW);
 
-function restore(
+function restoreRows(
   snapshot: ListSnapshot,
   text = backupText,
 ): { plan: RestorePlan; list: ListSnapshot } {
@@ -37,7 +37,7 @@ describe('backup file', () => {
   test('backup then restore is lossless', () => {
     fc.assert(
       fc.property(snapshotArbitrary, (snapshot) => {
-        const { list } = restore(ListSnapshot.EMPTY, writeBackup(snapshot, preferences, NOW));
+        const { list } = restoreRows(ListSnapshot.EMPTY, writeBackup(snapshot, preferences, NOW));
 
         expect([list.tasks, list.groups]).toEqual([snapshot.tasks, snapshot.groups]);
       }),
@@ -45,7 +45,7 @@ describe('backup file', () => {
   });
 
   test('carries every preference', () => {
-    expect(restore(ListSnapshot.EMPTY).plan.preferences).toEqual(preferences);
+    expect(restoreRows(ListSnapshot.EMPTY).plan.preferences).toEqual(preferences);
   });
 
   test('holds no account ID and no setting that is not a preference', () => {
@@ -74,7 +74,7 @@ describe('backup file', () => {
 
 describe('planRestore', () => {
   test('changes nothing in the list that was backed up', () => {
-    expect(restore(original).plan).toMatchObject({
+    expect(restoreRows(original).plan).toMatchObject({
       tasks: [],
       groups: [],
       counts: { unchanged: 1 },
@@ -82,7 +82,7 @@ describe('planRestore', () => {
   });
 
   test('recovers a task that was deleted on a device whose clock is ahead', () => {
-    const { plan, list } = restore(
+    const { plan, list } = restoreRows(
       original.mergeChanges({ tasks: [createTombstone(task, NOW + 1e9)] }),
     );
 
@@ -93,13 +93,13 @@ describe('planRestore', () => {
   test('keeps an edit that is later than the backup', () => {
     const editedTask = editTask(task, { priority: 1 }, NOW);
 
-    expect(restore(buildSnapshot([editedTask], [group])).list.tasks).toEqual([editedTask]);
+    expect(restoreRows(buildSnapshot([editedTask], [group])).list.tasks).toEqual([editedTask]);
   });
 
   test('takes an edit that only the backup has', () => {
     const laterList = buildSnapshot([editTask(task, { notes: 'Flat 2' }, NOW)], [group]);
 
-    const { list } = restore(original, writeBackup(laterList, preferences, NOW));
+    const { list } = restoreRows(original, writeBackup(laterList, preferences, NOW));
 
     expect(list.tasks[0].notes).toBe('Flat 2');
   });
@@ -107,14 +107,16 @@ describe('planRestore', () => {
   test('never removes a task', () => {
     fc.assert(
       fc.property(snapshotArbitrary, (snapshot) => {
-        expect(restore(snapshot).list.tasks).toEqual(expect.arrayContaining([...snapshot.tasks]));
+        expect(restoreRows(snapshot).list.tasks).toEqual(
+          expect.arrayContaining([...snapshot.tasks]),
+        );
       }),
       { numRuns: 30 },
     );
   });
 
   test('recovers a deleted group with its tasks', () => {
-    const { list } = restore(original.mergeChanges(deleteGroup(original, group, NOW)));
+    const { list } = restoreRows(original.mergeChanges(deleteGroup(original, group, NOW)));
 
     expect(list.getGroup(list.tasks[0].groupId)?.name).toBe('Home');
   });
@@ -122,7 +124,7 @@ describe('planRestore', () => {
   test('uses the existing group that has the same name', () => {
     const existingGroup = buildGroup({ name: 'home' });
 
-    const { plan } = restore(buildSnapshot([], [existingGroup]));
+    const { plan } = restoreRows(buildSnapshot([], [existingGroup]));
 
     expect(plan).toMatchObject({
       groups: [],
@@ -135,7 +137,7 @@ describe('planRestore', () => {
     const laterList = buildSnapshot([], [editGroup(group, { name: 'Work' }, NOW)]);
     const snapshot = buildSnapshot([], [group, buildGroup({ name: 'Work' })]);
 
-    const { list } = restore(snapshot, writeBackup(laterList, preferences, NOW));
+    const { list } = restoreRows(snapshot, writeBackup(laterList, preferences, NOW));
 
     expect(list.groups.map(({ name }) => name)).toEqual(['Home', 'Work']);
   });

@@ -21,8 +21,8 @@ export function buildIndex(sources: IndexSources): Uint8Array {
       kind,
       name,
       regionCode,
-      round(lat, AREA_DECIMAL_COUNT),
-      round(lon, AREA_DECIMAL_COUNT),
+      roundNumber(lat, AREA_DECIMAL_COUNT),
+      roundNumber(lon, AREA_DECIMAL_COUNT),
       population,
     ]);
     entries.set(KEY_PREFIXES.areas + key, rows);
@@ -33,8 +33,8 @@ export function buildIndex(sources: IndexSources): Uint8Array {
 
   const streetPoints = sources.streetPoints.map((point) => ({
     ...point,
-    lat: round(point.lat, HOUSE_DECIMAL_COUNT),
-    lon: round(point.lon, HOUSE_DECIMAL_COUNT),
+    lat: roundNumber(point.lat, HOUSE_DECIMAL_COUNT),
+    lon: roundNumber(point.lon, HOUSE_DECIMAL_COUNT),
   }));
   for (const [key, streets] of buildStreets(streetPoints, sources.postcodes, locator)) {
     entries.set(KEY_PREFIXES.streets + key, streets);
@@ -44,6 +44,6 @@ export function buildIndex(sources: IndexSources): Uint8Array {
   return encodeIndexTable(entries);
 }
 
-function round(value: number, decimalCount: number): number {
+function roundNumber(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }

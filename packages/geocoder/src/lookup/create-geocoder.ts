@@ -4,7 +4,7 @@ import { type AddressIndex, openAddressIndex } from './address-index';
 import { matchPostcode, matchTown } from './match-area';
 import { matchStreet, type StreetQuery } from './match-street';
 import { parseLocality, takeSegment } from './parse-locality';
-import { type Token, tokenize } from './tokenize';
+import { type Token, tokenizeText } from './tokenize';
 
 const MAX_TOKEN_COUNT = 32;
 
@@ -18,7 +18,7 @@ export function createGeocoder(indexBytes: Uint8Array): Geocoder {
           `text.length is ${text.length}; the limit is ${MAX_GEOCODE_TEXT_LENGTH}`,
         );
       }
-      const tokens = tokenize(text);
+      const tokens = tokenizeText(text);
       if (tokens.length > MAX_TOKEN_COUNT) return null;
       const query = splitHouseNumber(tokens);
       return matchStreet(index, query) ?? matchLocality(index, query);

@@ -23,7 +23,7 @@ const REWRITE_RULES: readonly (readonly [RegExp, string])[] = [
 const TOKEN_PATTERN = /\d+-\d+[a-z]?|[\p{L}\p{N}]+/gu;
 
 /** The same function normalises queries and the names in the index. Flat numbers are dropped. */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const rewrittenText = REWRITE_RULES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     foldText(text),
@@ -52,5 +52,5 @@ export function joinTokens(tokens: readonly Token[]): string {
 }
 
 export function normalizeName(name: string): string {
-  return joinTokens(tokenize(name));
+  return joinTokens(tokenizeText(name));
 }
