@@ -1,5 +1,6 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ReactNode, RefObject } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
 
@@ -10,6 +11,8 @@ export type FormFieldProps<Values extends FieldValues> = ComponentProps<typeof T
   name: Path<Values>;
   /** Shown when the form's schema rejects the value. */
   invalidMessage: string;
+  /** For focusing at once. The form's `setFocus` waits for a timer, so fast typing misses the field. */
+  inputRef?: RefObject<TextInput | null>;
 };
 
 /** A text field of a `useRequestForm` form. */
@@ -17,6 +20,7 @@ export function FormField<Values extends FieldValues>({
   control,
   name,
   invalidMessage,
+  inputRef,
   ...textFieldProps
 }: FormFieldProps<Values>): ReactNode {
   const {
@@ -26,7 +30,10 @@ export function FormField<Values extends FieldValues>({
 
   return (
     <TextField
-      ref={ref}
+      ref={(input) => {
+        ref(input);
+        if (inputRef) inputRef.current = input;
+      }}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}

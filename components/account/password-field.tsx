@@ -1,6 +1,6 @@
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@tickover/domain';
 import { type ReactNode, useState } from 'react';
-import { type Control, type FieldValues, type Path, useFormState, useWatch } from 'react-hook-form';
+import { type FieldValues, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,11 +8,12 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/layout';
 
-import { FormField } from './form-field';
+import { FormField, type FormFieldProps } from './form-field';
 
-interface PasswordFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
-  name: Path<Values>;
+interface PasswordFieldProps<Values extends FieldValues> extends Pick<
+  FormFieldProps<Values>,
+  'control' | 'name' | 'inputRef'
+> {
   label?: string;
   /** Shows the length rule, and lets a password manager suggest a password. */
   isNew?: boolean;
@@ -22,6 +23,7 @@ interface PasswordFieldProps<Values extends FieldValues> {
 export function PasswordField<Values extends FieldValues>({
   control,
   name,
+  inputRef,
   label,
   isNew = false,
   onSubmit,
@@ -40,6 +42,7 @@ export function PasswordField<Values extends FieldValues>({
       <FormField
         control={control}
         name={name}
+        inputRef={inputRef}
         label={label ?? t('account.fields.password')}
         invalidMessage={isNew || password ? lengthRule : t('account.fields.passwordMissing')}
         secureTextEntry={!isVisible}

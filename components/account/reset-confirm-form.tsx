@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { RESET_CODE_LENGTH, resetConfirmRequestSchema } from '@tickover/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
@@ -28,7 +29,8 @@ export function ResetConfirmForm({ email, onBack }: ResetConfirmFormProps): Reac
   const { t } = useTranslation();
   const showToast = useShowToast();
   const requestReset = useAccount((state) => state.requestReset);
-  const { control, setFocus, isBusy, errorMessage, submitForm } = useRequestForm({
+  const passwordRef = useRef<TextInput>(null);
+  const { control, isBusy, errorMessage, submitForm } = useRequestForm({
     schema: formSchema,
     defaultValues: { email, code: '', password: '' },
     sendRequest: useAccount((state) => state.confirmReset),
@@ -53,9 +55,10 @@ export function ResetConfirmForm({ email, onBack }: ResetConfirmFormProps): Reac
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <PasswordField
+        inputRef={passwordRef}
         control={control}
         name="password"
         label={t('account.fields.newPassword')}

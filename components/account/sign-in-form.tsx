@@ -1,6 +1,7 @@
 import { loginRequestSchema } from '@tickover/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -21,7 +22,8 @@ export function SignInForm(): ReactNode {
   const { status, account, signIn, switchToDevice } = useAccount((state) => state);
   const isOnlyScreen = status === 'signedOut';
   const expiredEmail = isOnlyScreen ? account?.email : undefined;
-  const { control, getValues, setFocus, isBusy, errorMessage, submitForm } = useRequestForm({
+  const passwordRef = useRef<TextInput>(null);
+  const { control, getValues, isBusy, errorMessage, submitForm } = useRequestForm({
     schema: loginRequestSchema,
     defaultValues: { email: expiredEmail ?? '', password: '' },
     sendRequest: signIn,
@@ -48,9 +50,14 @@ export function SignInForm(): ReactNode {
         control={control}
         name="email"
         enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => passwordRef.current?.focus()}
       />
-      <PasswordField control={control} name="password" onSubmit={submitForm} />
+      <PasswordField
+        inputRef={passwordRef}
+        control={control}
+        name="password"
+        onSubmit={submitForm}
+      />
       <FieldError message={errorMessage} />
       <Button label={t('account.signIn.submit')} isBusy={isBusy} onPress={submitForm} />
       <Button

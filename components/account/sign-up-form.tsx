@@ -1,6 +1,7 @@
 import { signupRequestSchema } from '@tickover/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
@@ -17,7 +18,8 @@ const credentialsSchema = signupRequestSchema.pick({ email: true, password: true
 export function SignUpForm({ initialEmail = '' }: { initialEmail?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { control, setFocus, isBusy, errorMessage, submitForm } = useRequestForm({
+  const passwordRef = useRef<TextInput>(null);
+  const { control, isBusy, errorMessage, submitForm } = useRequestForm({
     schema: credentialsSchema,
     defaultValues: { email: initialEmail, password: '' },
     sendRequest: useAccount((state) => state.signUp),
@@ -40,9 +42,15 @@ export function SignUpForm({ initialEmail = '' }: { initialEmail?: string }): Re
         control={control}
         name="email"
         enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => passwordRef.current?.focus()}
       />
-      <PasswordField control={control} name="password" isNew onSubmit={submitForm} />
+      <PasswordField
+        inputRef={passwordRef}
+        control={control}
+        name="password"
+        isNew
+        onSubmit={submitForm}
+      />
       <FieldError message={errorMessage} />
       <Button label={t('account.signUp.submit')} isBusy={isBusy} onPress={submitForm} />
     </AuthLayout>

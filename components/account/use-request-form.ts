@@ -34,7 +34,7 @@ interface RequestFormOptions<Values extends FieldValues> {
 
 interface RequestForm<Values extends FieldValues> extends Pick<
   UseFormReturn<Values>,
-  'control' | 'getValues' | 'setFocus'
+  'control' | 'getValues'
 > {
   isBusy: boolean;
   /** The failure of the last request, unless a field shows it. */
@@ -51,7 +51,7 @@ export function useRequestForm<Values extends FieldValues>({
   confirmSubmit = async () => true,
 }: RequestFormOptions<Values>): RequestForm<Values> {
   const { t } = useTranslation();
-  const { control, getValues, handleSubmit, setError, setFocus } = useForm<Values>({
+  const { control, getValues, handleSubmit, setError } = useForm<Values>({
     resolver: zodResolver(schema),
     defaultValues,
   });
@@ -73,7 +73,6 @@ export function useRequestForm<Values extends FieldValues>({
   return {
     control,
     getValues,
-    setFocus,
     isBusy: mutation.isPending,
     errorMessage: errorText?.field ? undefined : errorText?.message,
     submitForm() {
