@@ -1,4 +1,4 @@
-import { type CalendarDate, DAYS_PER_WEEK, getWeekday } from '@tickover/domain';
+import { type CalendarDate, DAYS_PER_WEEK, getIndexInWeek } from '@tickover/domain';
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
@@ -44,8 +44,7 @@ function GridDay({ date }: { date?: DateData }): ReactNode {
 function WeekdayHeader(): ReactNode {
   const { formatDate } = useFormatters();
   const { firstWeekday } = useServices().getDeviceLocale();
-  const getColumnIndex = (date: CalendarDate): number =>
-    (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const getColumnIndex = (date: CalendarDate): number => getIndexInWeek(date, firstWeekday);
   const dates = use(MonthContext)
     ?.days.slice(0, DAYS_PER_WEEK)
     .map((day) => day.date)

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, getWeekday } from '@tickover/domain';
+import { DAYS_PER_WEEK, getIndexInWeek } from '@tickover/domain';
 import { useWindowDimensions } from 'react-native';
 
 import { CALENDAR_SIZE } from '@/constants/calendar';
@@ -15,7 +15,7 @@ export function useDayCellHeight(days: CalendarDay[]): number {
   const { dayCell, tabletDayCell, wideReservedHeight } = CALENDAR_SIZE;
   if (!isWide) return isTablet ? tabletDayCell : dayCell;
 
-  const blankCount = (getWeekday(days[0].date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const blankCount = getIndexInWeek(days[0].date, firstWeekday);
   const weekCount = Math.ceil((blankCount + days.length) / DAYS_PER_WEEK);
   return Math.max(dayCell, Math.floor((height - wideReservedHeight) / weekCount));
 }

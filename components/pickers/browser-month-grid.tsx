@@ -4,7 +4,7 @@ import {
   type CalendarDate,
   DAYS_PER_WEEK,
   getDayOfMonth,
-  getWeekday,
+  getIndexInWeek,
   isDueDateInRange,
   setDayOfMonth,
 } from '@tickover/domain';
@@ -37,7 +37,7 @@ export function BrowserMonthGrid({ selectedDate, onSelect }: BrowserMonthGridPro
   const { firstWeekday } = useServices().getDeviceLocale();
   const today = useToday();
   const monthStart = setDayOfMonth(selectedDate, 1);
-  const leadingCount = (getWeekday(monthStart) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const leadingCount = getIndexInWeek(monthStart, firstWeekday);
   const dates = Array.from({ length: CELL_COUNT }, (_, index) =>
     addCalendarDays(monthStart, index - leadingCount),
   );

@@ -1,4 +1,4 @@
-import type { ChangeSet } from '@tickover/domain';
+import { type ChangeSet, splitIntoBatches } from '@tickover/domain';
 
 import type { CoreServices } from '../core-services';
 import type { KeyValueStore } from '../key-value-store';
@@ -23,12 +23,6 @@ export function getAccountListName(userId: string): string {
 
 // Below SQLite's limit on the number of bound parameters.
 const KEY_BATCH_SIZE = 500;
-
-function splitIntoBatches(keys: string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / KEY_BATCH_SIZE) }, (_, batchIndex) =>
-    keys.slice(batchIndex * KEY_BATCH_SIZE, (batchIndex + 1) * KEY_BATCH_SIZE),
-  );
-}
 
 /** `write` is null when the whole list was reloaded. */
 export type ListListener = (write: ListWrite | null) => void;
@@ -123,7 +117,7 @@ export class ListRepository {
         ...encodeWrite({ syncState: INITIAL_SYNC_STATE }),
         ...encodeWriteLog(sequence, null),
       });
-      for (const batch of splitIntoBatches(await listKeys())) {
+      for (const batch of splitIntoBatches(await listKeys(), KEY_BATCH_SIZE)) {
         await this.keyValueStore.removeMany(batch);
       }
       await this.readNewWrites();
@@ -151,7 +145,9 @@ export class ListRepository {
   private async readAllKeys(): Promise<StoredList> {
     const list = createEmptyStoredList();
     const keys = await this.keyValueStore.getAllKeys();
-    for (const batch of splitIntoBatches(keys)) await this.readKeysInto(list, batch);
+    for (const batch of splitIntoBatches(keys, KEY_BATCH_SIZE)) {
+      await this.readKeysInto(list, batch);
+    }
     return list;
   }
 

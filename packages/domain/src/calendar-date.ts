@@ -41,6 +41,11 @@ export function getWeekday(date: CalendarDate): number {
   return parseISO(date).getDay();
 }
 
+/** Returns the index of `date` in a week that starts on `firstWeekday`, from 0 to 6. */
+export function getIndexInWeek(date: CalendarDate, firstWeekday: number): number {
+  return (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 export function getDayOfMonth(date: CalendarDate): number {
   return Number(date.slice(-2));
 }

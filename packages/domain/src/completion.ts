@@ -10,7 +10,7 @@ import {
   getNextStamp,
   TASK_MERGE_UNITS,
 } from './stamps';
-import type { Task, TaskRow } from './task';
+import { getSeriesId, type Task, type TaskRow } from './task';
 import { createTombstone } from './task-changes';
 
 // Part of the stored format: every client must derive the same successor ID.
@@ -38,7 +38,7 @@ function createSuccessor(parent: Task, dueDate: CalendarDate, stamp: number): Ta
   return {
     ...parent,
     id: getSuccessorId(parent.id),
-    seriesId: parent.seriesId ?? parent.id,
+    seriesId: getSeriesId(parent),
     dueDate,
     createdAt,
     updatedAt: createdAt,
@@ -115,9 +115,9 @@ export function undoCompletions(
 
 /** Returns the `completedAt` values of the routine that `task` belongs to, latest first. */
 export function listRecentCompletions(snapshot: ListSnapshot, task: Task, count: number): string[] {
-  const seriesId = task.seriesId ?? task.id;
+  const seriesId = getSeriesId(task);
   return snapshot.tasks
-    .filter((candidate) => (candidate.seriesId ?? candidate.id) === seriesId)
+    .filter((candidate) => getSeriesId(candidate) === seriesId)
     .flatMap((candidate) => candidate.completedAt ?? [])
     .sort()
     .reverse()

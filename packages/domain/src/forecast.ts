@@ -6,7 +6,7 @@ import { type CalendarDate, DAYS_PER_WEEK, getDayOfMonth } from './calendar-date
 import { filterTasks } from './list-query';
 import type { ListSnapshot } from './list-snapshot';
 import { getDayInterval, getMonthInterval, MID_MONTH_DAY } from './recurrence';
-import type { Task } from './task';
+import { getSeriesId, type Task } from './task';
 
 const DAY_MS = 86_400_000;
 const MONTHS_PER_YEAR = 12;
@@ -124,7 +124,7 @@ export function selectRoutines(snapshot: ListSnapshot, groupId: string | null): 
     }
   }
   return filterTasks(routines, { hideDone: false, groupId }).filter(
-    (task) => task.createdAt >= (latestCreatedAt.get(task.seriesId ?? task.id) ?? ''),
+    (task) => task.createdAt >= (latestCreatedAt.get(getSeriesId(task)) ?? ''),
   );
 }
 

@@ -24,3 +24,4 @@ export * from './quick-add/parse-quick-add';
 export type { Phrase, PhraseKind, QuickAddFields, TextRange } from './quick-add/phrase';
 export * from './quick-add/text-ranges';
 export * from './sorted-array';
+export * from './split-into-batches';

@@ -96,6 +96,11 @@ export function getTaskStatus(task: Task, today: CalendarDate): TaskStatus {
   return task.dueDate === today ? 'dueToday' : 'upcoming';
 }
 
+/** Returns the ID that every task of a routine shares. */
+export function getSeriesId(task: Task): string {
+  return task.seriesId ?? task.id;
+}
+
 export function hasNotes(task: Pick<Task, 'notes'>): boolean {
   return /\S/.test(task.notes);
 }

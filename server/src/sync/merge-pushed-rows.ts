@@ -1,7 +1,9 @@
+import { splitIntoBatches } from '@tickover/domain';
+
 import { ApiError } from '../http/api-error';
 import type { SyncedRow } from '../repositories/row-json';
+import { BATCH_SIZE } from './batch-size';
 import { repairFutureStamps } from './future-stamps';
-import { splitIntoBatches } from './split-into-batches';
 
 export interface RowChange<Row extends SyncedRow> {
   row: Row;
@@ -19,7 +21,7 @@ export async function mergePushedRows<Row extends SyncedRow>(
   now: number,
 ): Promise<RowChange<Row>[]> {
   const changes: RowChange<Row>[] = [];
-  for (const batch of splitIntoBatches(pushedRows)) {
+  for (const batch of splitIntoBatches(pushedRows, BATCH_SIZE)) {
     const storedRows = await findStoredRows(batch.map((row) => row.id));
     const storedRowsById = new Map(storedRows.map((row) => [row.id, repairFutureStamps(row, now)]));
 

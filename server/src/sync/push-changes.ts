@@ -1,15 +1,15 @@
-import { mergeProfiles, type PushRequest } from '@tickover/domain';
+import { mergeProfiles, type PushRequest, splitIntoBatches } from '@tickover/domain';
 
 import type { AppDependencies } from '../app-dependencies';
 import { createUnauthorizedError } from '../auth/authenticate';
 import { lockAccount, updateAccount } from '../repositories/accounts';
 import { upsertGroupRows } from '../repositories/groups';
 import { upsertTaskRows } from '../repositories/tasks';
+import { BATCH_SIZE } from './batch-size';
 import { repairFutureStamps } from './future-stamps';
 import { mergeGroups } from './merge-groups';
 import { mergeTasks } from './merge-tasks';
 import { saveSettings } from './save-settings';
-import { splitIntoBatches } from './split-into-batches';
 
 const MICROSECONDS_PER_MILLISECOND = 1_000;
 
@@ -32,7 +32,7 @@ export async function pushChanges(
 
     // Groups get the lower revisions, so a paged pull has a group before its tasks.
     const changedGroups = await mergeGroups(transaction, ownerId, push.groups, now);
-    for (const batch of splitIntoBatches(changedGroups)) {
+    for (const batch of splitIntoBatches(changedGroups, BATCH_SIZE)) {
       await upsertGroupRows(transaction, ownerId, batch, nextRevision);
       nextRevision += batch.length;
     }
@@ -43,7 +43,7 @@ export async function pushChanges(
       { pushedRows: push.tasks, changedGroups },
       now,
     );
-    for (const batch of splitIntoBatches(tasks.rows)) {
+    for (const batch of splitIntoBatches(tasks.rows, BATCH_SIZE)) {
       await upsertTaskRows(transaction, ownerId, batch, nextRevision);
       nextRevision += batch.length;
     }

@@ -13,8 +13,8 @@ import { z } from 'zod';
 import { ApiError } from '../http/api-error';
 import { describeZodError } from '../http/validation';
 import type { SyncedRow } from '../repositories/row-json';
+import { BATCH_SIZE } from './batch-size';
 import { hasFutureStamp } from './future-stamps';
-import { BATCH_SIZE } from './split-into-batches';
 
 /** Validation stops here. The client finds any other invalid rows with its next push. */
 const MAX_INVALID_ROW_COUNT = MAX_TASK_COUNT;

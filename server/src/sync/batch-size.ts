@@ -1,0 +1,2 @@
+/** Bounds the time for which a push occupies the event loop between two awaits. */
+export const BATCH_SIZE = 500;
